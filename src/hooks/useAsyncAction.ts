@@ -1,0 +1,37 @@
+import {useRef, useState} from 'react';
+import {useSnackbar} from '@components/feedback/FeedbackContext';
+import {commonStrings} from '@locales/common';
+
+export interface AsyncAction<Arguments extends unknown[]> {
+  run(...actionArguments: Arguments): Promise<void>;
+  isPending: boolean;
+}
+
+/** Ignores calls while `action` is pending, and reports a rejection to the user. */
+export function useAsyncAction<Arguments extends unknown[]>(
+  action: (...actionArguments: Arguments) => Promise<unknown>,
+  failureMessage: string = commonStrings.saveFailed,
+): AsyncAction<Arguments> {
+  const showSnackbar = useSnackbar();
+  // State would not yet have changed for a second tap within the same frame.
+  const isRunning = useRef(false);
+  const [isPending, setIsPending] = useState(false);
+
+  async function run(...actionArguments: Arguments): Promise<void> {
+    if (isRunning.current) {
+      return;
+    }
+    isRunning.current = true;
+    setIsPending(true);
+    try {
+      await action(...actionArguments);
+    } catch {
+      showSnackbar({message: failureMessage, isError: true});
+    } finally {
+      isRunning.current = false;
+      setIsPending(false);
+    }
+  }
+
+  return {run, isPending};
+}

@@ -1,0 +1,83 @@
+import {FlashList} from '@shopify/flash-list';
+import {useMemo, useState, type ReactElement, type ReactNode} from 'react';
+import {SearchField} from '@components/fields/SearchField';
+import {Separator} from '@components/Separator';
+import {EmptyState} from '@components/states/EmptyState';
+import {joinDetails} from '@helpers/text';
+import {useAppSelector} from '@hooks/useStore';
+import {useToday} from '@hooks/useToday';
+import {clientPickerStrings as strings} from '@locales/clientPicker';
+import type {ListRowProps} from '@components/ListRow';
+import {formatClientName} from '../helpers/clientName';
+import {describeClient} from '../helpers/describeClient';
+import {searchClients} from '../helpers/searchClients';
+import {selectClients} from '../slice';
+import type {Client} from '../types';
+import {ClientAvatar} from './ClientAvatar';
+
+interface ClientSearchListProps {
+  excludedClientIds?: string[];
+  renderRow: (
+    client: Client,
+    rowProps: Pick<
+      ListRowProps,
+      'title' | 'subtitle' | 'leading' | 'numberOfLines'
+    >,
+  ) => ReactElement;
+}
+
+/** A searchable list with the active clients first. */
+export function ClientSearchList({
+  excludedClientIds,
+  renderRow,
+}: ClientSearchListProps): ReactNode {
+  const allClients = useAppSelector(selectClients);
+  const today = useToday();
+  const [query, setQuery] = useState('');
+  const clients = useMemo(() => {
+    const matches = searchClients(allClients, query).filter(
+      client => !excludedClientIds?.includes(client.id),
+    );
+    return [
+      ...matches.filter(client => client.status === 'active'),
+      ...matches.filter(client => client.status === 'discharged'),
+    ];
+  }, [allClients, excludedClientIds, query]);
+
+  return (
+    <>
+      <SearchField
+        label={strings.search}
+        value={query}
+        onChangeText={setQuery}
+      />
+      <FlashList
+        data={clients}
+        keyExtractor={client => client.id}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{disabled: true}}
+        ItemSeparatorComponent={Separator}
+        ListEmptyComponent={
+          <EmptyState
+            icon="account-search-outline"
+            title={query ? strings.noMatchesTitle : strings.noClientsTitle}
+            message={
+              query ? strings.noMatchesMessage : strings.noClientsMessage
+            }
+          />
+        }
+        renderItem={({item: client}) =>
+          renderRow(client, {
+            title: formatClientName(client),
+            subtitle: joinDetails([
+              describeClient(client, today),
+              client.status === 'discharged' && strings.discharged,
+            ]),
+            leading: <ClientAvatar client={client} />,
+            numberOfLines: 1,
+          })
+        }
+      />
+    </>
+  );
+}

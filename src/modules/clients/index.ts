@@ -1,0 +1,14 @@
+export {ClientAvatar} from './components/ClientAvatar';
+export {ClientField} from './components/ClientField';
+export {ClientPickerSheet} from './components/ClientPickerSheet';
+export {GroupPickerSheet} from './components/GroupPickerSheet';
+export {calculateAgeMonths, formatAge, formatAgeMonths} from './helpers/age';
+export {formatClientName} from './helpers/clientName';
+export {describeClient} from './helpers/describeClient';
+export {createClient} from './helpers/createClient';
+export {searchClients} from './helpers/searchClients';
+export {useClient} from './hooks/useClient';
+export * from './repository';
+export * from './slice';
+export * from './thunks';
+export * from './types';

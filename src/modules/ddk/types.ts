@@ -1,0 +1,17 @@
+import {z} from 'zod';
+import {idSchema, instantSchema} from '@database/fieldSchemas';
+
+export const DDK_TASKS = ['AMR_pa', 'AMR_ta', 'AMR_ka', 'SMR'] as const;
+export const MAX_DDK_SECONDS = 60;
+
+export const ddkResultSchema = z.object({
+  id: idSchema,
+  clientId: idSchema.nullable(),
+  date: instantSchema,
+  task: z.enum(DDK_TASKS),
+  count: z.int().min(1),
+  seconds: z.number().positive().max(MAX_DDK_SECONDS),
+  rate: z.number(),
+});
+
+export type DdkResult = z.infer<typeof ddkResultSchema>;

@@ -1,0 +1,3 @@
+export * from './repository';
+export * from './thunks';
+export * from './types';

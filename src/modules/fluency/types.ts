@@ -1,0 +1,39 @@
+import {z} from 'zod';
+import {countSchema, idSchema, instantSchema} from '@database/fieldSchemas';
+
+export const STUTTERING_LIKE_TYPES = [
+  'partWordRepetition',
+  'wholeWordRepetition',
+  'prolongation',
+  'block',
+  'brokenWord',
+  'tensePause',
+] as const;
+export const OTHER_DISFLUENCY_TYPES = [
+  'phraseRepetition',
+  'revision',
+  'interjection',
+] as const;
+export const DISFLUENCY_TYPES = [
+  ...STUTTERING_LIKE_TYPES,
+  ...OTHER_DISFLUENCY_TYPES,
+] as const;
+
+/** A name inside the audio directory; never a path or a URL. */
+export const audioFileNameSchema = z.string().regex(/^[a-z0-9-]+\.m4a$/);
+
+export const fluencySampleSchema = z.object({
+  id: idSchema,
+  clientId: idSchema,
+  date: instantSchema,
+  counts: z.record(z.enum(DISFLUENCY_TYPES), countSchema),
+  wordCount: z.int().min(1),
+  audioUri: audioFileNameSchema.nullable(),
+  transcript: z.string().nullable(),
+  notes: z.string(),
+  pctSLD: z.number(),
+  per100: z.number(),
+  severity: z.enum(['typical', 'mild', 'moderate', 'severe']),
+});
+
+export type FluencySample = z.infer<typeof fluencySampleSchema>;

@@ -1,0 +1,71 @@
+import {z} from 'zod';
+import {countSchema, idSchema, instantSchema} from '@database/fieldSchemas';
+import {CUE_LEVELS, type CueLevel} from '@modules/goals';
+
+export const ATTENDANCE_STATUSES = [
+  'attended',
+  'client_absent',
+  'clinician_absent',
+  'refused',
+  'cancelled',
+] as const;
+export const DISORDER_AREAS = [
+  'speech_sound',
+  'language',
+  'fluency',
+  'voice',
+  'swallowing',
+] as const;
+export const MAX_TRIAL_COUNT = 9999;
+/** A longer session needs the clinician's confirmation. */
+export const LONG_SESSION_SEC = 3 * 60 * 60;
+
+export const sessionSchema = z.object({
+  id: idSchema,
+  /** Null until a blank sheet is assigned. */
+  clientId: idSchema.nullable(),
+  date: instantSchema,
+  durationSec: countSchema,
+  notes: z.string(),
+  soapText: z.string().nullable(),
+  attendanceStatus: z.enum(ATTENDANCE_STATUSES),
+  groupSessionId: idSchema.nullable(),
+  makeUpForSessionId: idSchema.nullable(),
+  /** The schedule entry that the session was started from; it may no longer exist. */
+  scheduleEntryId: idSchema.nullable(),
+  minutesByDisorderArea: z.partialRecord(z.enum(DISORDER_AREAS), countSchema),
+});
+
+export const trialTargetSchema = z.object({
+  id: idSchema,
+  sessionId: idSchema,
+  goalId: idSchema.nullable(),
+  label: z.string(),
+  correct: countSchema,
+  incorrect: countSchema,
+  cueLevel: z.enum(CUE_LEVELS).nullable(),
+  sortIndex: countSchema,
+});
+
+export type Session = z.infer<typeof sessionSchema>;
+export type TrialTarget = z.infer<typeof trialTargetSchema>;
+export type AttendanceStatus = (typeof ATTENDANCE_STATUSES)[number];
+export type DisorderArea = (typeof DISORDER_AREAS)[number];
+
+export interface SessionRecord {
+  session: Session;
+  targets: TrialTarget[];
+}
+
+export interface TrialCounts {
+  correct: number;
+  incorrect: number;
+}
+
+/** One target of a goal that has at least one trial, in an attended session. */
+export interface GoalResult extends TrialCounts {
+  goalId: string;
+  sessionId: string;
+  date: number;
+  cueLevel: CueLevel | null;
+}

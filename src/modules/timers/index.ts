@@ -1,0 +1,2 @@
+export * from './helpers/stopwatch';
+export * from './hooks/useElapsedMs';

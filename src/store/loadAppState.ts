@@ -1,0 +1,13 @@
+import {loadClients} from '@modules/clients';
+import {loadGoals} from '@modules/goals';
+import {loadSettings} from '@modules/settings';
+import type {AppThunk} from './types';
+
+/** Replaces the whole state with what the database holds. */
+export function loadAppState(): AppThunk {
+  return async dispatch => {
+    await dispatch(loadSettings());
+    await dispatch(loadClients());
+    await dispatch(loadGoals());
+  };
+}
