@@ -1,0 +1,23 @@
+import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import type {ReactNode} from 'react';
+import {CaseloadScreen} from '@screens/Caseload/CaseloadScreen';
+import {HomeScreen} from '@screens/Home/HomeScreen';
+import {LibraryScreen} from '@screens/Library/LibraryScreen';
+import {TimersScreen} from '@screens/Timers/TimersScreen';
+import {ToolsScreen} from '@screens/Tools/ToolsScreen';
+import {renderTabBar} from './TabBar';
+import type {RootTabRoutes} from './types';
+
+const Tabs = createBottomTabNavigator<RootTabRoutes>();
+
+export function RootTabs(): ReactNode {
+  return (
+    <Tabs.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
+      <Tabs.Screen name="Home" component={HomeScreen} />
+      <Tabs.Screen name="Caseload" component={CaseloadScreen} />
+      <Tabs.Screen name="Timers" component={TimersScreen} />
+      <Tabs.Screen name="Tools" component={ToolsScreen} />
+      <Tabs.Screen name="Library" component={LibraryScreen} />
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,13 @@
+import type {ReactNode} from 'react';
+import type {ClientTabProps} from '@navigation/types';
+import {ClientTabScreen} from '@screens/ClientDetail/ClientTabScreen';
+
+export function ClientSessionsScreen({
+  route,
+}: ClientTabProps<'Sessions'>): ReactNode {
+  return (
+    <ClientTabScreen clientId={route.params.clientId}>
+      {() => null}
+    </ClientTabScreen>
+  );
+}

@@ -1,0 +1,20 @@
+import {useMemo, type PropsWithChildren, type ReactNode} from 'react';
+import {StatusBar, useColorScheme} from 'react-native';
+import {MD3DarkTheme, MD3LightTheme, ThemeProvider} from 'react-native-paper';
+import {DARK_THEME, LIGHT_THEME, ThemeContext} from './theme';
+
+/** Follows the system colour scheme, and gives Paper the same colours. */
+export function AppThemeProvider({children}: PropsWithChildren): ReactNode {
+  const theme = useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+  const paperTheme = useMemo(() => {
+    const baseTheme = theme.isDark ? MD3DarkTheme : MD3LightTheme;
+    return {...baseTheme, colors: {...baseTheme.colors, ...theme.colors}};
+  }, [theme]);
+
+  return (
+    <ThemeContext value={theme}>
+      <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
+      <ThemeProvider theme={paperTheme}>{children}</ThemeProvider>
+    </ThemeContext>
+  );
+}

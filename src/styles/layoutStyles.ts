@@ -1,0 +1,9 @@
+import {StyleSheet} from 'react-native';
+import {sizes} from './tokens';
+
+export const layoutStyles = StyleSheet.create({
+  fill: {flex: 1},
+  shrink: {flexShrink: 1},
+  /** Centres content and limits its width on a tablet. */
+  column: {width: '100%', maxWidth: sizes.maxContentWidth, alignSelf: 'center'},
+});
