@@ -1,0 +1,7 @@
+import {defineConfig} from '@playwright/test';
+import {createPreviewConfig} from './e2e/support/createPreviewConfig';
+
+export default defineConfig(createPreviewConfig(), {
+  testDir: 'e2e',
+  testIgnore: 'screenshots/**',
+});
