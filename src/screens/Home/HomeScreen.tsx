@@ -1,7 +1,41 @@
+import {useNavigation} from '@react-navigation/native';
+import {format} from 'date-fns';
 import type {ReactNode} from 'react';
+import {IconButton} from '@components/IconButton';
 import {Screen} from '@components/screen/Screen';
+import {toLocalNoon} from '@helpers/calendarDate';
+import {useAppSelector} from '@hooks/useStore';
+import {useToday} from '@hooks/useToday';
 import {commonStrings} from '@locales/common';
+import {dashboardStrings as strings} from '@locales/dashboard';
+import {
+  selectCaseloadTotals,
+  TotalsGrid,
+  UnassignedSessionsPanel,
+  WelcomePanel,
+} from '@modules/dashboard';
 
 export function HomeScreen(): ReactNode {
-  return <Screen isRoot title={commonStrings.tabs.Home} />;
+  const navigation = useNavigation();
+  const today = useToday();
+  const hasClients = useAppSelector(
+    state => selectCaseloadTotals(state).clientCount > 0,
+  );
+  return (
+    <Screen
+      isRoot
+      title={commonStrings.tabs.Home}
+      subtitle={format(toLocalNoon(today), 'EEEE, MMMM d')}
+      actions={
+        <IconButton
+          icon="cog-outline"
+          label={strings.settings}
+          onPress={() => navigation.navigate('Settings')}
+        />
+      }>
+      <TotalsGrid />
+      <UnassignedSessionsPanel />
+      {!hasClients && <WelcomePanel />}
+    </Screen>
+  );
 }
