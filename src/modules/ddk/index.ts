@@ -1,2 +1,3 @@
+export {DdkResultRow} from './components/DdkResultRow';
 export * from './repository';
 export * from './types';

@@ -15,3 +15,5 @@ export const ddkResultSchema = z.object({
 });
 
 export type DdkResult = z.infer<typeof ddkResultSchema>;
+export type DdkTask = DdkResult['task'];
+export type DdkMeasurement = Pick<DdkResult, 'task' | 'count' | 'seconds'>;
