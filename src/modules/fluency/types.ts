@@ -29,6 +29,7 @@ export const fluencySampleSchema = z.object({
   counts: z.record(z.enum(DISFLUENCY_TYPES), countSchema),
   wordCount: z.int().min(1),
   audioUri: audioFileNameSchema.nullable(),
+  audioDurationMs: countSchema.optional(),
   transcript: z.string().nullable(),
   notes: z.string(),
   pctSLD: z.number(),
@@ -37,3 +38,10 @@ export const fluencySampleSchema = z.object({
 });
 
 export type FluencySample = z.infer<typeof fluencySampleSchema>;
+export type DisfluencyType = (typeof DISFLUENCY_TYPES)[number];
+export type DisfluencyCounts = FluencySample['counts'];
+export type Severity = FluencySample['severity'];
+export type FluencyMetrics = Pick<
+  FluencySample,
+  'pctSLD' | 'per100' | 'severity'
+>;
