@@ -1,3 +1,4 @@
+export {MissedSessionSheet} from './components/MissedSessionSheet';
 export * from './helpers/accuracy';
 export * from './helpers/createSession';
 export * from './helpers/mastery';

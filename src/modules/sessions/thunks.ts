@@ -1,8 +1,9 @@
 import type {Transaction} from '@database/types';
 import {goalsSaved, type Goal} from '@modules/goals';
 import type {AppThunk} from '@store/types';
-import {saveSessionRecord} from './repository';
-import type {SessionRecord} from './types';
+import {createSession} from './helpers/createSession';
+import {saveSessionRecord, sessionTable} from './repository';
+import type {MissedSessionRequest, SessionRecord} from './types';
 
 /** Saves all `records` in one transaction, which `beforeCommit` can extend. */
 export function saveSessions(
@@ -19,4 +20,34 @@ export function saveSessions(
     });
     dispatch(goalsSaved(startedGoals));
   };
+}
+
+/** Saves one missed session per client, and resolves with their ids. */
+export function logMissedSession({
+  clientIds,
+  scheduleEntryId = null,
+  ...fields
+}: MissedSessionRequest): AppThunk<Promise<string[]>> {
+  return async (_dispatch, _getState, {database}) => {
+    const sessions = clientIds.map(clientId =>
+      createSession({
+        id: database.createId(),
+        clientId,
+        scheduleEntryId,
+        ...fields,
+      }),
+    );
+    await database.runTransaction(transaction =>
+      sessionTable.save(transaction, sessions),
+    );
+    return sessions.map(session => session.id);
+  };
+}
+
+/** A make-up of a deleted session stays, as an ordinary session. */
+export function deleteSessions(sessionIds: string[]): AppThunk {
+  return (_dispatch, _getState, {database}) =>
+    database.runTransaction(transaction =>
+      sessionTable.remove(transaction, sessionIds),
+    );
 }

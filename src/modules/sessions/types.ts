@@ -2,13 +2,13 @@ import {z} from 'zod';
 import {countSchema, idSchema, instantSchema} from '@database/fieldSchemas';
 import {CUE_LEVELS, type CueLevel} from '@modules/goals';
 
-export const ATTENDANCE_STATUSES = [
-  'attended',
+export const MISSED_STATUSES = [
   'client_absent',
   'clinician_absent',
   'refused',
   'cancelled',
 ] as const;
+export const ATTENDANCE_STATUSES = ['attended', ...MISSED_STATUSES] as const;
 export const DISORDER_AREAS = [
   'speech_sound',
   'language',
@@ -50,6 +50,7 @@ export const trialTargetSchema = z.object({
 export type Session = z.infer<typeof sessionSchema>;
 export type TrialTarget = z.infer<typeof trialTargetSchema>;
 export type AttendanceStatus = (typeof ATTENDANCE_STATUSES)[number];
+export type MissedStatus = (typeof MISSED_STATUSES)[number];
 export type DisorderArea = (typeof DISORDER_AREAS)[number];
 
 export interface SessionRecord {
@@ -68,4 +69,12 @@ export interface GoalResult extends TrialCounts {
   sessionId: string;
   date: number;
   cueLevel: CueLevel | null;
+}
+
+export interface MissedSessionRequest {
+  clientIds: string[];
+  attendanceStatus: MissedStatus;
+  /** Epoch milliseconds. */
+  date: number;
+  scheduleEntryId?: string | null;
 }

@@ -1,0 +1,6 @@
+export const sessionStrings = {
+  missed: {
+    title: 'Log a missed session',
+    logged: (reason: string): string => `Logged: ${reason}`,
+  },
+};
