@@ -1,8 +1,9 @@
-import {useRef, useState} from 'react';
+import {useCallback, useLayoutEffect, useRef, useState} from 'react';
 import {useSnackbar} from '@components/feedback/FeedbackContext';
 import {commonStrings} from '@locales/common';
 
 export interface AsyncAction<Arguments extends unknown[]> {
+  /** Keeps its identity across renders. */
   run(...actionArguments: Arguments): Promise<void>;
   isPending: boolean;
 }
@@ -13,25 +14,33 @@ export function useAsyncAction<Arguments extends unknown[]>(
   failureMessage: string = commonStrings.saveFailed,
 ): AsyncAction<Arguments> {
   const showSnackbar = useSnackbar();
+  const latestAction = useRef(action);
   // State would not yet have changed for a second tap within the same frame.
   const isRunning = useRef(false);
   const [isPending, setIsPending] = useState(false);
 
-  async function run(...actionArguments: Arguments): Promise<void> {
-    if (isRunning.current) {
-      return;
-    }
-    isRunning.current = true;
-    setIsPending(true);
-    try {
-      await action(...actionArguments);
-    } catch {
-      showSnackbar({message: failureMessage, isError: true});
-    } finally {
-      isRunning.current = false;
-      setIsPending(false);
-    }
-  }
+  useLayoutEffect(() => {
+    latestAction.current = action;
+  });
+
+  const run = useCallback(
+    async (...actionArguments: Arguments): Promise<void> => {
+      if (isRunning.current) {
+        return;
+      }
+      isRunning.current = true;
+      setIsPending(true);
+      try {
+        await latestAction.current(...actionArguments);
+      } catch {
+        showSnackbar({message: failureMessage, isError: true});
+      } finally {
+        isRunning.current = false;
+        setIsPending(false);
+      }
+    },
+    [failureMessage, showSnackbar],
+  );
 
   return {run, isPending};
 }

@@ -8,6 +8,7 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 import type {ComponentType} from 'react';
+import type {StartRequest} from '@modules/dataSheet';
 import type {Goal} from '@modules/goals';
 
 export type RootTabRoutes = {
@@ -39,7 +40,8 @@ export type RootStackRoutes = {
   GoalTemplates: {domain: Goal['domain']; clientId?: string};
   GoalTemplate: {templateId: string; clientId?: string};
 
-  DataSheet: undefined;
+  /** `pendingRequest` is a start that waits for the open sheet to be closed. */
+  DataSheet: {pendingRequest?: StartRequest} | undefined;
   /** For a group, any member's session; the summary offers the others. */
   SessionSummary: {sessionId: string};
   SessionEdit: {

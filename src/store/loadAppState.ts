@@ -1,4 +1,5 @@
 import {loadClients} from '@modules/clients';
+import {loadDraft} from '@modules/dataSheet';
 import {loadGoals} from '@modules/goals';
 import {loadSettings} from '@modules/settings';
 import type {AppThunk} from './types';
@@ -9,5 +10,6 @@ export function loadAppState(): AppThunk {
     await dispatch(loadSettings());
     await dispatch(loadClients());
     await dispatch(loadGoals());
+    await dispatch(loadDraft());
   };
 }

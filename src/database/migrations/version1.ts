@@ -115,6 +115,7 @@ const STATEMENTS = [
     targetId TEXT NOT NULL REFERENCES draft_targets ON DELETE CASCADE,
     result TEXT NOT NULL CHECK (result IN ('correct', 'incorrect')),
     cueLevel TEXT,
+    inputMethod TEXT NOT NULL CHECK (inputMethod IN ('tapped', 'typed')),
     sortIndex INTEGER NOT NULL
   ) STRICT`,
 

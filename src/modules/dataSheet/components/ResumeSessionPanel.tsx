@@ -1,0 +1,44 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactNode} from 'react';
+import {Button} from '@components/Button';
+import {IconTile} from '@components/IconTile';
+import {ListRow} from '@components/ListRow';
+import {Panel} from '@components/Panel';
+import {formatTimeOfDay} from '@helpers/dateFormats';
+import {joinDetails} from '@helpers/text';
+import {useAppSelector} from '@hooks/useStore';
+import {dataSheetStrings as strings} from '@locales/dataSheet';
+import {spacing} from '@styles/tokens';
+import {StyleSheet} from 'react-native';
+import {selectOpenSheet, selectSheetTitle} from '../selectors';
+
+/** Renders nothing unless a sheet is open. */
+export function ResumeSessionPanel(): ReactNode {
+  const navigation = useNavigation();
+  const sheet = useAppSelector(selectOpenSheet);
+  const title = useAppSelector(selectSheetTitle);
+  if (sheet === null) {
+    return null;
+  }
+  return (
+    <Panel isList style={styles.panel}>
+      <ListRow
+        title={title}
+        subtitle={joinDetails([
+          sheet.stopwatch.isRunning ? strings.inProgress : strings.paused,
+          formatTimeOfDay(sheet.startedAt),
+        ])}
+        leading={<IconTile icon="clipboard-text-clock-outline" />}
+      />
+      <Button
+        label={strings.resume}
+        icon="play"
+        onPress={() => navigation.navigate('DataSheet', undefined, {pop: true})}
+      />
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {paddingBottom: spacing.lg},
+});

@@ -1,0 +1,15 @@
+export {ResumeSessionPanel} from './components/ResumeSessionPanel';
+export {useStartSession} from './hooks/useStartSession';
+export {
+  draftMemberTable,
+  draftResponseTable,
+  draftSheetTable,
+  draftTargetTable,
+} from './repository';
+export * from './selectors';
+export {dataSheetSlice} from './slice';
+export * from './thunks/members';
+export * from './thunks/persistence';
+export * from './thunks/tallies';
+export {addTarget, removeTarget} from './thunks/targets';
+export type {StartRequest} from './types';
