@@ -1,0 +1,3 @@
+export * from './components/BillingGuidePanel';
+export {getTreatmentMinutes} from './helpers/treatmentMinutes';
+export * from './types';
