@@ -12,6 +12,8 @@ export const CLIENT_SETTINGS = [
   'snf',
   'telepractice',
 ] as const;
+export const CLIENT_STATUSES = ['active', 'discharged'] as const;
+export const SERVICE_PERIODS = ['week', 'month'] as const;
 export const MAX_GROUP_SIZE = 8;
 
 export const clientSchema = z.object({
@@ -23,13 +25,13 @@ export const clientSchema = z.object({
   diagnoses: z.array(z.string()),
   setting: z.enum(CLIENT_SETTINGS).nullable(),
   siteName: z.string(),
-  status: z.enum(['active', 'discharged']),
+  status: z.enum(CLIENT_STATUSES),
   notes: z.string(),
   precautions: z.string(),
   planReviewDate: calendarDateSchema.nullable(),
   reevaluationDate: calendarDateSchema.nullable(),
   serviceMinutes: z.int().min(1).nullable(),
-  servicePeriod: z.enum(['week', 'month']),
+  servicePeriod: z.enum(SERVICE_PERIODS),
   dischargedAt: instantSchema.nullable(),
   createdAt: instantSchema,
   updatedAt: instantSchema,
@@ -37,3 +39,4 @@ export const clientSchema = z.object({
 
 export type Client = z.infer<typeof clientSchema>;
 export type ClientSetting = (typeof CLIENT_SETTINGS)[number];
+export type ClientStatus = (typeof CLIENT_STATUSES)[number];

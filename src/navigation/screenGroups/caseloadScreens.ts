@@ -1,3 +1,6 @@
+import {ClientEditScreen} from '@screens/ClientEdit/ClientEditScreen';
 import type {ScreenGroup} from '../types';
 
-export const caseloadScreens: ScreenGroup = {};
+export const caseloadScreens: ScreenGroup = {
+  ClientEdit: {component: ClientEditScreen},
+};

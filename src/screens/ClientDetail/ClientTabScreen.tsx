@@ -1,6 +1,25 @@
-import type {ReactNode} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import {useState, type ReactNode} from 'react';
+import {useWindowDimensions} from 'react-native';
+import {IconButton} from '@components/IconButton';
 import {Screen, type ScreenProps} from '@components/screen/Screen';
-import {formatClientName, useClient, type Client} from '@modules/clients';
+import {joinDetails} from '@helpers/text';
+import {useToday} from '@hooks/useToday';
+import {clientStrings} from '@locales/clients';
+import {clinicalTerms} from '@locales/clinicalTerms';
+import {
+  describeClient,
+  formatClientName,
+  useClient,
+  type Client,
+} from '@modules/clients';
+import {ClientIdentity} from './ClientIdentity';
+import {ClientMenu} from './ClientMenu';
+import {ClientProfileSheet} from './ClientProfileSheet';
+import {PrecautionsNotice} from './PrecautionsNotice';
+
+/** Below this window height ÷ font scale, the identity moves into the header bar. */
+const MIN_FULL_HEADER_HEIGHT = 640;
 
 interface ClientTabScreenProps extends Pick<ScreenProps, 'layout' | 'footer'> {
   clientId: string;
@@ -13,10 +32,53 @@ export function ClientTabScreen({
   children,
   ...screenProps
 }: ClientTabScreenProps): ReactNode {
+  const navigation = useNavigation();
   const client = useClient(clientId);
-  return client ? (
-    <Screen title={formatClientName(client)} {...screenProps}>
+  const today = useToday();
+  const {height, fontScale} = useWindowDimensions();
+  const [isProfileOpen, setIsProfileOpen] = useState(false);
+  if (!client) {
+    return null;
+  }
+
+  const isCompact = height / fontScale < MIN_FULL_HEADER_HEIGHT;
+  const details = joinDetails([
+    describeClient(client, today),
+    client.status === 'discharged'
+      ? clientStrings.statuses.discharged
+      : client.setting && clinicalTerms.settings[client.setting],
+  ]);
+  const openProfile = (): void => setIsProfileOpen(true);
+
+  return (
+    <Screen
+      {...screenProps}
+      {...(isCompact && {title: formatClientName(client), subtitle: details})}
+      actions={
+        <>
+          <IconButton
+            icon="pencil-outline"
+            label={clientStrings.detail.editClient}
+            onPress={() => navigation.navigate('ClientEdit', {clientId})}
+          />
+          <ClientMenu client={client} onOpenProfile={openProfile} />
+        </>
+      }>
+      {!isCompact && <ClientIdentity client={client} details={details} />}
+      {client.precautions !== '' && (
+        <PrecautionsNotice
+          precautions={client.precautions}
+          numberOfLines={isCompact && screenProps.layout === 'fixed' ? 1 : 3}
+          onPress={openProfile}
+        />
+      )}
       {children(client)}
+      {isProfileOpen && (
+        <ClientProfileSheet
+          client={client}
+          onDismiss={() => setIsProfileOpen(false)}
+        />
+      )}
     </Screen>
-  ) : null;
+  );
 }

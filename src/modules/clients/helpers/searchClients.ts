@@ -10,11 +10,17 @@ export const getSearchText = weakMapMemoize((client: Client): string =>
   ),
 );
 
-/** Keeps the clients whose name or diagnoses contain every word of `query`. */
-export function searchClients(clients: Client[], query: string): Client[] {
+/** Returns a predicate: the client's name or diagnoses contain every word of `query`. */
+export function createClientMatcher(
+  query: string,
+): (client: Client) => boolean {
   const words = normalizeSearchText(query).split(' ');
-  return clients.filter(client => {
+  return client => {
     const searchText = getSearchText(client);
     return words.every(word => searchText.includes(word));
-  });
+  };
+}
+
+export function searchClients(clients: Client[], query: string): Client[] {
+  return clients.filter(createClientMatcher(query));
 }

@@ -1,7 +1,6 @@
-import {countDaysBetween, type CalendarDate} from '@helpers/calendarDate';
+import type {CalendarDate} from '@helpers/calendarDate';
+import {isDateDue} from '@modules/clients';
 import type {Goal, GoalStatus} from '../types';
-
-export const DUE_SOON_DAY_COUNT = 30;
 
 export function isGoalActive({status}: Pick<Goal, 'status'>): boolean {
   return status === 'not_started' || status === 'in_progress';
@@ -12,7 +11,7 @@ export function isGoalDue(goal: Goal, today: CalendarDate): boolean {
   return (
     isGoalActive(goal) &&
     goal.targetDate !== null &&
-    countDaysBetween(today, goal.targetDate) <= DUE_SOON_DAY_COUNT
+    isDateDue(goal.targetDate, today)
   );
 }
 

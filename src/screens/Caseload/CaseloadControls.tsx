@@ -1,0 +1,71 @@
+import {memo, type ReactNode} from 'react';
+import {ScrollView, StyleSheet} from 'react-native';
+import {Chip} from '@components/fields/Chip';
+import {OverflowMenu} from '@components/overlays/OverflowMenu';
+import {Row} from '@components/Row';
+import {useAppSelector} from '@hooks/useStore';
+import {caseloadStrings as strings} from '@locales/caseload';
+import {
+  CASELOAD_FILTERS,
+  CASELOAD_SORT_ORDERS,
+  type CaseloadFilter,
+  type CaseloadSortOrder,
+} from '@modules/caseload';
+import {selectActiveClients, selectClients} from '@modules/clients';
+import {spacing} from '@styles/tokens';
+
+interface CaseloadControlsProps {
+  filter: CaseloadFilter;
+  sortOrder: CaseloadSortOrder;
+  onFilterChange: (filter: CaseloadFilter) => void;
+  onSortOrderChange: (sortOrder: CaseloadSortOrder) => void;
+}
+
+export const CaseloadControls = memo(function CaseloadControlsContent({
+  filter,
+  sortOrder,
+  onFilterChange,
+  onSortOrderChange,
+}: CaseloadControlsProps): ReactNode {
+  const clientCount = useAppSelector(selectClients).length;
+  const activeCount = useAppSelector(selectActiveClients).length;
+  const labels = {
+    active: `${strings.filters.active} ${activeCount}`,
+    discharged: `${strings.filters.discharged} ${clientCount - activeCount}`,
+    all: strings.filters.all,
+  };
+  return (
+    <Row gap="xxs" style={styles.controls}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled">
+        <Row role="radiogroup" aria-label={strings.filterLabel}>
+          {CASELOAD_FILTERS.map(option => (
+            <Chip
+              key={option}
+              label={labels[option]}
+              isSelected={option === filter}
+              onPress={() => onFilterChange(option)}
+            />
+          ))}
+        </Row>
+      </ScrollView>
+      <OverflowMenu
+        icon="sort"
+        label={strings.sortLabel}
+        title={strings.sortTitle}
+        actions={CASELOAD_SORT_ORDERS.map(option => ({
+          label: strings.sortOrders[option],
+          description: strings.sortDescriptions[option],
+          isSelected: option === sortOrder,
+          onPress: () => onSortOrderChange(option),
+        }))}
+      />
+    </Row>
+  );
+});
+
+const styles = StyleSheet.create({
+  controls: {marginVertical: -6, marginRight: -spacing.sm},
+});
