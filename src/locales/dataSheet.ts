@@ -11,7 +11,6 @@ export const dataSheetStrings = {
   resume: 'Resume session',
   inProgress: 'Session in progress',
   paused: 'Session paused',
-  trialCount: (count: number): string => formatCount(count, 'trial'),
   pauseTimer: 'Pause session timer',
   resumeTimer: 'Resume session timer',
   startFailed: 'Couldn’t open the data sheet. Try again.',
@@ -23,8 +22,7 @@ export const dataSheetStrings = {
   incorrect: (target: string): string => `Incorrect, ${target}`,
   undo: (target: string): string => `Undo, ${target}`,
   targetOptions: (target: string): string => `Options, ${target}`,
-  switchTarget: (firstName: string, target: string): string =>
-    `Switch target, ${firstName}, ${target}`,
+  switchTarget: (name: string): string => `Switch target, ${name}`,
   cueLevelButton: (target: string, level: string): string =>
     `Cue level, ${target}, ${level}`,
   recentResponses: (results: string[]): string =>
@@ -35,9 +33,9 @@ export const dataSheetStrings = {
     `${formatCount(count, 'trial')} at other cue levels`,
   noTrials: 'No trials',
   cueLevel: 'Cue level',
-  noCueLevel: 'Cue level',
+  noCueLevel: 'not set',
   cueLevelHint: 'Earlier trials keep the level they were taken at.',
-  precautions: 'Precautions',
+  notLinked: 'Not linked to a goal',
   lastSession: (date: string): string => `Last session · ${date}`,
 
   addMenu: 'Add target or client',
@@ -66,14 +64,14 @@ export const dataSheetStrings = {
   noTargetsTitle: 'Nothing to tally yet',
   noTargetsMessage: 'Add a target, or finish with the time and your note.',
 
-  memberOptions: (firstName: string): string => `Options, ${firstName}`,
   leave: 'Leaves now',
   leaveHint: 'Keeps their tallies and stops their minutes',
   rejoin: 'Rejoin',
   rejoinMember: (firstName: string): string => `Rejoin, ${firstName}`,
   leftAfter: (minutes: string): string => `Left · ${minutes}`,
-  removeMember: 'Wasn’t here',
-  removeMemberHint: 'Takes them off this sheet without saving a session',
+  markAbsent: 'Mark absent',
+  markAbsentHint: 'Logs a missed session',
+  removeMember: 'Remove from group',
   removeMemberPrompt: (firstName: string) => ({
     title: `Take ${firstName} off this sheet?`,
     message: `${firstName}’s tallies and note from this session will be deleted. The others keep theirs.`,

@@ -1,5 +1,6 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ComponentType, ReactNode} from 'react';
+import {DataSheetScreen} from '@screens/DataSheet/DataSheetScreen';
 import {ClientTabs} from './ClientTabs';
 import {RootTabs} from './RootTabs';
 import {caseloadScreens} from './screenGroups/caseloadScreens';
@@ -18,6 +19,10 @@ const Stack = createNativeStackNavigator<RootStackRoutes>();
 const SCREENS: ScreenGroup = {
   Tabs: {component: RootTabs},
   ClientDetail: {component: ClientTabs},
+  DataSheet: {
+    component: DataSheetScreen,
+    options: {animation: 'slide_from_bottom'},
+  },
   ...caseloadScreens,
   ...sessionScreens,
   ...scheduleScreens,

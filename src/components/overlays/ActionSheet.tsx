@@ -1,9 +1,10 @@
-import type {ReactNode} from 'react';
+import {Fragment, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {sizes, spacing} from '@styles/tokens';
 import {Icon, type IconName} from '../Icon';
 import {ListRow} from '../ListRow';
+import {Separator} from '../Separator';
 import {BottomSheet} from './BottomSheet';
-import {sizes, spacing} from '@styles/tokens';
 
 export interface SheetAction {
   label: string;
@@ -13,6 +14,8 @@ export interface SheetAction {
   isDestructive?: boolean;
   /** Makes the action one option of a single choice. */
   isSelected?: boolean;
+  /** Starts a new group of actions. */
+  hasSeparator?: boolean;
 }
 
 export interface ActionSheetProps {
@@ -37,40 +40,54 @@ export function ActionSheet({
           .filter(action => action !== false)
           .map(
             (
-              {label, description, icon, isDestructive, isSelected, onPress},
+              {
+                label,
+                description,
+                icon,
+                isDestructive,
+                isSelected,
+                hasSeparator,
+                onPress,
+              },
               index,
             ) => (
-              <ListRow
-                key={index}
-                title={label}
-                titleColor={
-                  isDestructive ? 'error' : isSelected ? 'primary' : 'onSurface'
-                }
-                subtitle={description}
-                numberOfLines={3}
-                leading={
-                  icon && (
-                    <Icon
-                      name={icon}
-                      color={isDestructive ? 'error' : 'onSurfaceVariant'}
-                    />
-                  )
-                }
-                trailing={isSelected && <Icon name="check" color="primary" />}
-                accessibilityLabel={label}
-                touchableProps={{
-                  accessibilityHint: description,
-                  style: styles.action,
-                  ...(isSelected !== undefined && {
-                    role: 'radio',
-                    'aria-checked': isSelected,
-                  }),
-                }}
-                onPress={() => {
-                  onDismiss();
-                  onPress();
-                }}
-              />
+              <Fragment key={index}>
+                {hasSeparator && <Separator />}
+                <ListRow
+                  title={label}
+                  titleColor={
+                    isDestructive
+                      ? 'error'
+                      : isSelected
+                        ? 'primary'
+                        : 'onSurface'
+                  }
+                  subtitle={description}
+                  numberOfLines={3}
+                  leading={
+                    icon && (
+                      <Icon
+                        name={icon}
+                        color={isDestructive ? 'error' : 'onSurfaceVariant'}
+                      />
+                    )
+                  }
+                  trailing={isSelected && <Icon name="check" color="primary" />}
+                  accessibilityLabel={label}
+                  touchableProps={{
+                    accessibilityHint: description,
+                    style: styles.action,
+                    ...(isSelected !== undefined && {
+                      role: 'radio',
+                      'aria-checked': isSelected,
+                    }),
+                  }}
+                  onPress={() => {
+                    onDismiss();
+                    onPress();
+                  }}
+                />
+              </Fragment>
             ),
           )}
       </View>

@@ -1,4 +1,9 @@
 export {ResumeSessionPanel} from './components/ResumeSessionPanel';
+export {AddButton} from './components/AddButton';
+export {NotesButton} from './components/NotesButton';
+export {SaveFailureBanner} from './components/SaveFailureBanner';
+export {SheetBody} from './components/SheetBody';
+export {useSheetClosing} from './hooks/useSheetClosing';
 export {useStartSession} from './hooks/useStartSession';
 export {
   draftMemberTable,

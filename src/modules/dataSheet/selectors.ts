@@ -1,7 +1,9 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {groupBy} from '@helpers/collections';
+import {joinDetails} from '@helpers/text';
 import {dataSheetStrings} from '@locales/dataSheet';
 import {formatClientName, selectClientById} from '@modules/clients';
+import {selectGoalById} from '@modules/goals';
 import type {RootState} from '@store/types';
 import type {
   SessionDraft,
@@ -71,4 +73,53 @@ export function selectTargetResponses(
   targetId: string,
 ): TrialResponse[] {
   return selectResponsesByTargetId(state).get(targetId) ?? NO_RESPONSES;
+}
+
+/** "Last 80% · Target 80%", or the trials that the current cue level hides. */
+export function selectTargetDetails(
+  state: RootState,
+  target: SheetTarget,
+): string {
+  const goal = selectGoalById(state, target.goalId);
+  const otherLevelCount = selectTargetResponses(state, target.id).filter(
+    response => response.cueLevel !== target.cueLevel,
+  ).length;
+  return otherLevelCount > 0
+    ? dataSheetStrings.otherLevelTrials(otherLevelCount)
+    : joinDetails([
+        target.lastAccuracyPct !== null &&
+          dataSheetStrings.lastResult(target.lastAccuracyPct),
+        goal
+          ? dataSheetStrings.targetPct(goal.targetPct)
+          : dataSheetStrings.notLinked,
+      ]);
+}
+
+/** The first name, or the full name when another member has the same first name. */
+export function selectMemberName(
+  state: RootState,
+  member: SheetMember,
+): string {
+  const client = selectClientById(state, member.clientId);
+  if (client === undefined) {
+    return dataSheetStrings.unassigned;
+  }
+  const hasNamesake = selectSheetClientIds(state).some(
+    id =>
+      id !== client.id &&
+      selectClientById(state, id)?.firstName === client.firstName,
+  );
+  return hasNamesake ? formatClientName(client) : client.firstName;
+}
+
+export function selectMemberHasData(
+  state: RootState,
+  member: SheetMember,
+): boolean {
+  return (
+    member.notes.trim() !== '' ||
+    selectMemberTargets(state, member.id).some(
+      target => selectTargetResponses(state, target.id).length > 0,
+    )
+  );
 }

@@ -1,6 +1,6 @@
 import {dataSheetStrings} from '@locales/dataSheet';
 import {isGoalActive, selectClientGoals} from '@modules/goals';
-import {findLastAttendedSession} from '@modules/sessions';
+import {findLastAttendedSession, logMissedSession} from '@modules/sessions';
 import {
   getElapsedMs,
   IDLE_STOPWATCH,
@@ -183,6 +183,26 @@ export function removeMember(memberId: string): AppThunk {
   return changeDraft(draft =>
     removeMembers(draft, member => member.id === memberId),
   );
+}
+
+/** Logs a missed session for the member and takes them off the sheet. */
+export function markMemberAbsent({
+  id,
+  clientId,
+  joinedAt,
+}: SheetMember): AppThunk {
+  return async (dispatch, getState) => {
+    await dispatch(
+      logMissedSession({
+        clientIds: clientId === null ? [] : [clientId],
+        attendanceStatus: 'client_absent',
+        date: joinedAt,
+        scheduleEntryId:
+          selectOpenSheet(getState())?.scheduleEntryId ?? undefined,
+      }),
+    );
+    await dispatch(removeMember(id));
+  };
 }
 
 export function setMemberNotes(memberId: string, notes: string): AppThunk {
