@@ -1,10 +1,11 @@
-import type {ReactNode} from 'react';
+import {useMemo, type ReactNode} from 'react';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {KeyboardProvider} from 'react-native-keyboard-controller';
 import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
+import {AppLockGate, trackSystemPrompts} from '@modules/appLock';
 import {AppNavigation} from '@navigation/AppNavigation';
 import {ServicesContext} from '@services/ServicesContext';
 import type {Services} from '@services/types';
@@ -14,16 +15,19 @@ import {ErrorBoundary} from './startup/ErrorBoundary';
 import {StartupGate} from './startup/StartupGate';
 
 export function App({services}: {services: Services}): ReactNode {
+  const tracked = useMemo(() => trackSystemPrompts(services), [services]);
   return (
     <GestureHandlerRootView style={layoutStyles.fill}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider preload={false}>
           <AppThemeProvider>
-            <ServicesContext value={services}>
+            <ServicesContext value={tracked.services}>
               <StartupGate>
-                <ErrorBoundary>
-                  <AppNavigation />
-                </ErrorBoundary>
+                <AppLockGate isSystemPromptOpen={tracked.isSystemPromptOpen}>
+                  <ErrorBoundary>
+                    <AppNavigation />
+                  </ErrorBoundary>
+                </AppLockGate>
               </StartupGate>
             </ServicesContext>
           </AppThemeProvider>

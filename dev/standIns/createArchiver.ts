@@ -10,7 +10,10 @@ async function loadZipLibrary(): Promise<typeof import('@zip.js/zip.js')> {
   return zip;
 }
 
-/** Reads and writes real AES-256 zip files. */
+/**
+ * Reads and writes real AES-256 zip files. Like the iOS engine, it extracts
+ * damaged content without checking the authentication code or the CRC.
+ */
 export function createArchiver(disk: Disk, files: FileSystem): Archiver {
   async function readEntries(
     archivePath: string,
@@ -25,7 +28,7 @@ export function createArchiver(disk: Disk, files: FileSystem): Archiver {
     async create(sourceDirectory, archivePath, password) {
       const zip = await loadZipLibrary();
       const writer = new zip.ZipWriter(new zip.Uint8ArrayWriter(), {
-        password,
+        password: password.normalize('NFC'),
         encryptionStrength: AES_256_STRENGTH,
       });
       for (const path of listDescendants(disk, sourceDirectory)) {
@@ -52,7 +55,10 @@ export function createArchiver(disk: Disk, files: FileSystem): Archiver {
           await files.makeDirectory(getParentDirectory(path));
           await disk.write(
             path,
-            await entry.getData(new zip.Uint8ArrayWriter(), {password}),
+            await entry.getData(new zip.Uint8ArrayWriter(), {
+              password: password.normalize('NFC'),
+              checkAuthenticationCode: false,
+            }),
           );
         }
       }

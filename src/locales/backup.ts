@@ -26,6 +26,20 @@ export const backupStrings = {
     restoring: 'Restoring your records',
   },
   keepOpen: 'Keep Tallylark open. A large caseload can take a few minutes.',
+  fileSize: (byteCount: number): string =>
+    byteCount < 1e6
+      ? `${Math.ceil(byteCount / 1e3)} KB`
+      : `${(byteCount / 1e6).toFixed(1)} MB`,
+  stillWorking: 'Still working. You can go back when this finishes.',
+  inThisBackup: 'In this backup',
+  describeCounts: (
+    label: string,
+    backupCount: number,
+    phoneCount?: number,
+  ): string =>
+    phoneCount === undefined
+      ? `${label}: ${backupCount}`
+      : `${label}: ${phoneCount} on this phone, ${backupCount} in the backup`,
   export: {
     title: 'Back up',
     introTitle: 'One encrypted file',
@@ -49,10 +63,10 @@ export const backupStrings = {
     sharedTitle: 'Backup sent',
     sharedMessage:
       'Check that the file arrived where you sent it, and keep its password.',
-    inThisBackup: 'In this backup',
     share: 'Save or send backup',
     shareAgain: 'Save another copy',
-    shareFailed: 'Couldn’t hand over the backup. Try again.',
+    shareFailed:
+      'Couldn’t finish saving the backup. Check that the phone has free space, then try again.',
     leavePrompt: {
       title: 'Leave without saving the backup?',
       message: 'It hasn’t been saved anywhere yet.',
@@ -60,10 +74,6 @@ export const backupStrings = {
       cancelLabel: 'Stay',
     },
     fileName: (date: string): string => `Tallylark-backup-${date}.zip`,
-    fileSize: (byteCount: number): string =>
-      byteCount < 1e6
-        ? `${Math.ceil(byteCount / 1e3)} KB`
-        : `${(byteCount / 1e6).toFixed(1)} MB`,
   },
   restore: {
     title: 'Restore a backup',
@@ -72,7 +82,6 @@ export const backupStrings = {
       'Its name starts with “Tallylark-backup”. You’ll see what it holds before anything on this phone changes.',
     chooseFile: 'Choose file',
     chooseAnotherFile: 'Choose another file',
-    change: 'Change',
     passwordHint: 'The password you chose when you made this backup.',
     passwordRequired: 'Enter the backup’s password.',
     open: 'Open backup',

@@ -1,4 +1,12 @@
 export const startupStrings = {
+  startOver: {
+    label: 'Start over with no records',
+    title: 'Start over?',
+    message:
+      'The locked records and their recordings will be deleted from this phone for good. Only a backup could bring them back.',
+    confirmLabel: 'Delete and start over',
+    failureMessage: 'Couldn’t start over. Restart the phone, then try again.',
+  },
   failures: {
     keyStoreFailed: {
       title: 'Can’t unlock your data yet',

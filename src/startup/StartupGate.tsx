@@ -5,24 +5,30 @@ import {
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
-import {View} from 'react-native';
 import {Provider} from 'react-redux';
-import {BrandIllustration} from '@components/BrandIllustration';
+import {LaunchView} from '@components/LaunchView';
 import {DatabaseContext} from '@database/DatabaseContext';
+import {deleteOrphanedAudio} from '@modules/fluency';
 import {useServices} from '@services/ServicesContext';
-import {createThemedStyles} from '@styles/theme';
+import {RecoveryNavigation} from './RecoveryNavigation';
 import {startApp, type StartupResult} from './startApp';
 import {StartupFailureView} from './StartupFailureView';
 
 /** Renders its children once the database is open and the store is loaded. */
 export function StartupGate({children}: PropsWithChildren): ReactNode {
-  const styles = useStyles();
   const services = useServices();
   const [result, setResult] = useState<StartupResult | null>(null);
 
   const runStartup = useCallback(async () => {
     setResult(null);
-    setResult(await startApp(services));
+    const startupResult = await startApp(services);
+    setResult(startupResult);
+    if (startupResult.status === 'ready') {
+      // Nothing waits for this, and the next launch repeats it after a failure.
+      await Promise.allSettled([
+        startupResult.store.dispatch(deleteOrphanedAudio()),
+      ]);
+    }
   }, [services]);
 
   useEffect(() => {
@@ -40,11 +46,10 @@ export function StartupGate({children}: PropsWithChildren): ReactNode {
   );
 
   if (result === null) {
-    return (
-      <View style={styles.launchScreen}>
-        <BrandIllustration />
-      </View>
-    );
+    return <LaunchView />;
+  }
+  if (result.status === 'keyLost') {
+    return <RecoveryNavigation onRestart={runStartup} />;
   }
   if (result.status !== 'ready') {
     return <StartupFailureView failure={result.status} onRetry={runStartup} />;
@@ -55,12 +60,3 @@ export function StartupGate({children}: PropsWithChildren): ReactNode {
     </DatabaseContext>
   );
 }
-
-const useStyles = createThemedStyles(colors => ({
-  launchScreen: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    backgroundColor: colors.background,
-  },
-}));

@@ -1,1 +1,11 @@
 export {BackupReminder} from './components/BackupReminder';
+export {ExportForm} from './components/ExportForm';
+export {ExportResult} from './components/ExportResult';
+export {RestoreFlow} from './components/RestoreFlow';
+export {BackupError} from './helpers/BackupError';
+export {exportBackup} from './helpers/exportBackup';
+export {importBackup} from './helpers/importBackup';
+export {openBackup} from './helpers/openBackup';
+export {clearDatabase, countRecords} from './repository';
+export {BACKUP_TABLES} from './tables';
+export type {BackupArchive, ProgressListener, VerifiedBackup} from './types';

@@ -1,3 +1,4 @@
+export {TypedConfirmationSheet} from './components/TypedConfirmationSheet';
 export * from './repository';
 export * from './slice';
 export * from './thunks';

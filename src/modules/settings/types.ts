@@ -1,9 +1,13 @@
 import {z} from 'zod';
 import {instantSchema} from '@database/fieldSchemas';
+import {lineSchema} from '@helpers/formSchemas';
 
-export const settingsSchema = z.object({
-  clinicianName: z.string(),
-  clinicianCredentials: z.string(),
+export const clinicianSchema = z.object({
+  clinicianName: lineSchema,
+  clinicianCredentials: lineSchema,
+});
+
+export const settingsSchema = clinicianSchema.extend({
   lockEnabled: z.boolean(),
   lastBackupAt: instantSchema.nullable(),
 });
