@@ -7,7 +7,7 @@ export {formatClientName} from './helpers/clientName';
 export * from './helpers/clientForm';
 export * from './helpers/clientRules';
 export * from './helpers/dueDates';
-export {describeClient} from './helpers/describeClient';
+export {describeClient, describeClientStatus} from './helpers/describeClient';
 export {createClient} from './helpers/createClient';
 export {createClientMatcher, searchClients} from './helpers/searchClients';
 export {useClient} from './hooks/useClient';

@@ -10,7 +10,12 @@ import {useToday} from '@hooks/useToday';
 import {clientStrings} from '@locales/clients';
 import {clinicalTerms} from '@locales/clinicalTerms';
 import {commonStrings} from '@locales/common';
-import {formatAge, formatClientName, type Client} from '@modules/clients';
+import {
+  describeClientStatus,
+  formatAge,
+  formatClientName,
+  type Client,
+} from '@modules/clients';
 
 const {fields, detail: strings} = clientStrings;
 
@@ -57,13 +62,7 @@ function listProfileDetails(client: Client, today: CalendarDate): Detail[] {
       label: fields.reevaluationDate,
       value: formatOptionalDate(client.reevaluationDate),
     },
-    {
-      label: fields.status,
-      value:
-        client.dischargedAt === null
-          ? clientStrings.statuses[client.status]
-          : strings.dischargedOn(formatFullDate(client.dischargedAt)),
-    },
+    {label: fields.status, value: describeClientStatus(client)},
     {label: commonStrings.notes, value: client.notes},
   ];
 }

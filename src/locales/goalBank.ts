@@ -1,0 +1,42 @@
+import {formatCount} from './plural';
+
+export const goalBankStrings = {
+  title: 'Goal Bank',
+  forClient: (name: string): string => `For ${name}`,
+  search: 'Search goals',
+  templateCount: (count: number): string => formatCount(count, 'goal'),
+  domainDescriptions: {
+    articulation: 'Speech sounds and patterns',
+    language: 'Understanding and expression',
+    fluency: 'Stuttering and cluttering',
+    voice: 'Quality, loudness and care',
+    pragmatics: 'Social communication',
+    literacy: 'Reading and writing',
+    aac: 'Devices, boards and symbols',
+    swallowing: 'Strategies and mealtimes',
+    cognition: 'Memory, attention and planning',
+    motor_speech: 'Apraxia and dysarthria',
+  },
+  ageFilterLabel: 'Age group',
+  ageFilters: {all: 'All', child: 'Children', adult: 'Adults'},
+  ageGroups: {all: 'Any age', child: 'Children', adult: 'Adults'},
+  noMatchesTitle: 'No goals match',
+  noMatchesMessage: 'Try a skill, such as “blends”, “naming” or “memory”.',
+  preview: 'Preview',
+  unnamedClient: 'The client',
+  accuracy: 'Accuracy',
+  cueLevel: 'Cue level',
+  suggestionsFor: (label: string): string => `Suggestions, ${label}`,
+  placeholderMissing: 'Choose a suggestion or type your own.',
+  use: 'Use',
+  copyGoal: 'Copy goal',
+  pickerTitle: 'Who is this goal for?',
+  cuePhrases: {
+    independent: 'independently',
+    minimal: 'given minimal cues',
+    moderate: 'given moderate cues',
+    maximal: 'given maximal cues',
+  },
+  sessionPhrase: (count: string): string =>
+    count === '1' ? 'in one session' : `across ${count} consecutive sessions`,
+};
