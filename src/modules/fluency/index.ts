@@ -1,3 +1,4 @@
+export {FluencyProgressPanel} from './components/FluencyProgressPanel';
 export * from './repository';
 export * from './thunks';
 export * from './types';

@@ -1,17 +1,97 @@
+import type {TransactionCallback} from '@database/types';
+import {listDrafts, removeOrphanedDrafts} from '@modules/samples';
 import type {AppThunk} from '@store/types';
+import {
+  createFluencySample,
+  FLUENCY_DRAFT_KIND,
+  type FluencyDraftStore,
+} from './helpers/fluencyDraft';
+import {getAudioPath} from './helpers/getAudioPath';
+import {calculateFluencyMetrics} from './helpers/metrics';
+import {fluencySampleTable, listSampleAudioNames} from './repository';
+import type {FluencyMetrics, FluencySample} from './types';
 
-/** Deletes every audio file that no row refers to. */
+/** Deletes the drafts of deleted clients, then every audio file that no sample or draft refers to. */
 export function deleteOrphanedAudio(): AppThunk {
   return async (_dispatch, _getState, {database, services: {files}}) => {
+    // A draft names its file before the recorder creates it, so listing first spares a new recording.
     const fileNames = await files.listDirectory(files.audioDirectory);
-    const rows = await database.execute<{audioUri: string}>(
-      'SELECT audioUri FROM fluency_samples WHERE audioUri IS NOT NULL',
+    const referencedNames = await database.runSilentTransaction(
+      async transaction => {
+        await removeOrphanedDrafts(transaction);
+        const drafts = await listDrafts(transaction, FLUENCY_DRAFT_KIND);
+        return new Set([
+          ...(await listSampleAudioNames(transaction)),
+          ...drafts.map(draft => draft.recording?.fileName),
+        ]);
+      },
     );
-    const referencedNames = new Set(rows.map(row => row.audioUri));
-    for (const fileName of fileNames.filter(
-      name => !referencedNames.has(name),
-    )) {
-      await files.remove(`${files.audioDirectory}/${fileName}`);
+    for (const fileName of fileNames) {
+      if (!referencedNames.has(fileName)) {
+        await files.remove(getAudioPath(files, fileName));
+      }
     }
   };
+}
+
+/** Follows a committed change, so a failure is not reported: the next launch deletes the file. */
+function deleteReleasedAudio(): AppThunk {
+  return async dispatch => {
+    await Promise.allSettled([dispatch(deleteOrphanedAudio())]);
+  };
+}
+
+function commitAndDeleteAudio(
+  callback: TransactionCallback<unknown>,
+): AppThunk {
+  return async (dispatch, _getState, {database}) => {
+    await database.runTransaction(callback);
+    await dispatch(deleteReleasedAudio());
+  };
+}
+
+export function saveFluencyDraft(
+  store: FluencyDraftStore,
+  clientId: string,
+): Promise<void> {
+  const sample = createFluencySample(store.getState(), clientId);
+  return store.close(transaction =>
+    fluencySampleTable.save(transaction, [sample]),
+  );
+}
+
+export function discardFluencyDraft(store: FluencyDraftStore): AppThunk {
+  return async dispatch => {
+    await store.close();
+    await dispatch(deleteReleasedAudio());
+  };
+}
+
+/** Recalculates the metrics from the sample's counts and word count. */
+export function updateFluencySample(
+  sample: Omit<FluencySample, keyof FluencyMetrics>,
+): AppThunk {
+  return async (_dispatch, _getState, {database}) => {
+    await database.runTransaction(transaction =>
+      fluencySampleTable.update(transaction, sample.id, {
+        ...sample,
+        ...calculateFluencyMetrics(sample.counts, sample.wordCount),
+      }),
+    );
+  };
+}
+
+export function deleteFluencySample(sampleId: string): AppThunk {
+  return commitAndDeleteAudio(transaction =>
+    fluencySampleTable.remove(transaction, [sampleId]),
+  );
+}
+
+export function deleteSampleRecording(sampleId: string): AppThunk {
+  return commitAndDeleteAudio(transaction =>
+    fluencySampleTable.update(transaction, sampleId, {
+      audioUri: null,
+      audioDurationMs: undefined,
+    }),
+  );
 }

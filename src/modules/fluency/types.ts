@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {countSchema, idSchema, instantSchema} from '@database/fieldSchemas';
+import type {SampleDraft} from '@modules/samples';
 
 export const STUTTERING_LIKE_TYPES = [
   'partWordRepetition',
@@ -45,3 +46,15 @@ export type FluencyMetrics = Pick<
   FluencySample,
   'pctSLD' | 'per100' | 'severity'
 >;
+
+export interface FluencyDraft extends SampleDraft {
+  /** In the order of entry, for undo. */
+  taps: DisfluencyType[];
+  wordCountText: string;
+  /** True while `wordCountText` is a transcript's estimate that was not edited. */
+  isWordCountEstimated: boolean;
+  /** `durationMs` is null until the recorder has finalised the file. */
+  recording: {fileName: string; durationMs: number | null} | null;
+  transcript: string | null;
+  notes: string;
+}

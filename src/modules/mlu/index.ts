@@ -1,2 +1,3 @@
+export {MluProgressPanel} from './components/MluProgressPanel';
 export * from './repository';
 export * from './types';

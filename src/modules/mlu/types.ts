@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {countSchema, idSchema, instantSchema} from '@database/fieldSchemas';
+import type {SampleDraft} from '@modules/samples';
 
 const utteranceSchema = z.object({
   text: z.string(),
@@ -20,3 +21,27 @@ export const mluSampleSchema = z.object({
 
 export type Utterance = z.infer<typeof utteranceSchema>;
 export type MluSample = z.infer<typeof mluSampleSchema>;
+
+export interface AnalyzedWord {
+  /** As it was typed. */
+  text: string;
+  /** Empty when the word is skipped. */
+  morphemes: string[];
+  skipReason: 'filler' | 'repetition' | 'falseStart' | 'unintelligible' | null;
+}
+
+export interface UtteranceAnalysis {
+  words: AnalyzedWord[];
+  isUnintelligible: boolean;
+  morphemeCount: number;
+}
+
+export type AnalyzeUtterance = (text: string) => UtteranceAnalysis;
+
+export interface MluDraft extends SampleDraft {
+  /** Null takes the age from the client's date of birth. */
+  ageText: string | null;
+  utterances: Utterance[];
+  /** Typed, and not yet added to `utterances`. */
+  entryText: string;
+}

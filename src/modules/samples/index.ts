@@ -1,0 +1,16 @@
+export {CountStepper} from './components/CountStepper';
+export {DraftBanner} from './components/DraftBanner';
+export {EmptyProgressRow} from './components/EmptyProgressRow';
+export {SampleGate} from './components/SampleGate';
+export {SampleList} from './components/SampleList';
+export {SaveSampleButton} from './components/SaveSampleButton';
+export type {DraftStore} from './helpers/createDraftStore';
+export {createStateStore, type ReadableStore} from './helpers/createStateStore';
+export {selectSamplesSince} from './helpers/selectSamplesSince';
+export {useClientDrafts} from './hooks/useClientDrafts';
+export {useDestructiveAction} from './hooks/useDestructiveAction';
+export {useDraftStore} from './hooks/useDraftStore';
+export {useOpenDraft, type OpenDraft} from './hooks/useOpenDraft';
+export {useStoreValue} from './hooks/useStoreValue';
+export {listDrafts, removeOrphanedDrafts} from './repository';
+export * from './types';
