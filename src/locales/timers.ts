@@ -23,7 +23,101 @@ export const stopwatchStrings = {
   planPhases: {nearlyUp: 'Nearly up', over: 'Over time'},
   longPauseTitle: (duration: string): string => `Paused for ${duration}`,
   longPauseMessage: 'This time isn’t being counted.',
+  sessionTitle: 'Session timer',
+  standaloneTitle: 'Other timer',
+  running: 'Running',
   paused: 'Paused',
+  planned: (minutes: number): string => `${minutes} min planned`,
+  startTimer: (title: string): string => `Start ${title.toLowerCase()}`,
+  pauseTimer: (title: string): string => `Pause ${title.toLowerCase()}`,
+  resumeTimer: (title: string): string => `Resume ${title.toLowerCase()}`,
+  resetTimer: (title: string): string => `Reset ${title.toLowerCase()}`,
+  resetPrompt: {
+    title: 'Reset the timer?',
+    message: 'The time goes back to 0:00. Nothing else changes.',
+    confirmLabel: 'Reset',
+  },
+  correctTime: 'Correct time',
+  openTimer: 'Open session timer',
+  returnToSession: 'Return to session',
+  saveAsSession: 'Save as session',
+  chooseClient: 'Who was this session with?',
+  longSessionPrompt: (
+    duration: string,
+  ): Record<'title' | 'message' | 'confirmLabel', string> => ({
+    title: `Save ${duration}?`,
+    message:
+      'That’s a long session. If the timer was left running, correct the time first.',
+    confirmLabel: 'Save',
+  }),
   resume: 'Resume',
   resumeAfterPause: 'Resume counting time',
+};
+
+export const countdownStrings = {
+  title: 'Countdown',
+  finished: 'Time’s up',
+  paused: 'Paused',
+  ready: 'Ready',
+  endsAt: (time: string): string => `Ends at ${time}`,
+  endedAt: (time: string): string => `Ended at ${time}`,
+  actions: {
+    idle: {label: 'Start', accessibilityLabel: 'Start countdown'},
+    running: {label: 'Pause', accessibilityLabel: 'Pause countdown'},
+    paused: {label: 'Resume', accessibilityLabel: 'Resume countdown'},
+    finished: {label: 'Done', accessibilityLabel: 'Done with countdown'},
+  },
+  restart: 'Restart countdown',
+  stop: {label: 'Stop', accessibilityLabel: 'Stop countdown'},
+  extend: {label: '+1 min', accessibilityLabel: 'Add 1 minute'},
+  close: 'Close countdown',
+  open: 'Open countdown',
+  enterFullScreen: 'Full screen',
+  exitFullScreen: 'Exit full screen',
+  custom: 'Custom',
+  customTitle: 'Custom duration',
+  sound: {
+    title: 'Sound at zero',
+    on: 'Chime and vibration',
+    off: 'Vibration only',
+    turnOn: 'Turn sound on',
+    turnOff: 'Turn sound off',
+  },
+  presets: {
+    edit: 'Edit presets',
+    title: 'Presets',
+    add: 'Add a preset',
+    changeTitle: 'Change preset',
+    change: (duration: string): string => `Change ${duration}`,
+    remove: (duration: string): string => `Remove ${duration}`,
+    limit: (maxCount: number): string =>
+      `Keep up to ${maxCount} durations one tap away.`,
+  },
+  notificationBody: 'Your countdown has ended.',
+  problemTitle: 'Timer needs attention',
+  notificationProblems: {
+    permissionDenied: {
+      title: 'No alert while the phone is locked',
+      message: 'Notifications are off. Keep Tallylark open, or turn them on.',
+    },
+    exactAlarmDenied: {
+      title: 'The alert may be late while locked',
+      message: 'Keep Tallylark open, or allow “Alarms & reminders”.',
+    },
+    updateFailed: {
+      title: 'Couldn’t update the lock-screen alert',
+      message: 'Keep Tallylark open to be alerted on time.',
+    },
+  },
+  openSettingsFailed:
+    'Couldn’t open the settings. Find Tallylark in the phone’s Settings app.',
+  soundFailed: {
+    title: 'Couldn’t play the sound',
+    message: 'The phone vibrated instead.',
+  },
+  saveFailed: {
+    title: 'Couldn’t save your timers',
+    message:
+      'They keep working until Tallylark is closed. Check that the phone has free space.',
+  },
 };

@@ -1,18 +1,27 @@
 import {
   DefaultTheme,
   NavigationContainer,
+  useNavigationContainerRef,
   type Theme,
 } from '@react-navigation/native';
-import {useMemo, type ReactNode} from 'react';
+import {useMemo, useState, type ReactNode} from 'react';
 import {FeedbackProvider} from '@components/feedback/FeedbackProvider';
+import {HeaderAccessoryContext} from '@components/screen/HeaderAccessoryContext';
 import {commonStrings} from '@locales/common';
 import {useAppTheme} from '@styles/theme';
+import {HeaderTimers} from './HeaderTimers';
 import {RootStack} from './RootStack';
+import type {RootStackRoutes} from './types';
+import {useCountdownOpenRequest} from './useCountdownOpenRequest';
 
 const DOCUMENT_TITLE = {formatter: () => commonStrings.appName};
+const HEADER_ACCESSORY = <HeaderTimers />;
 
 export function AppNavigation(): ReactNode {
   const {isDark, colors} = useAppTheme();
+  const navigationRef = useNavigationContainerRef<RootStackRoutes>();
+  const [isReady, setIsReady] = useState(false);
+  useCountdownOpenRequest(navigationRef, isReady);
   const navigationTheme = useMemo<Theme>(
     () => ({
       ...DefaultTheme,
@@ -27,9 +36,15 @@ export function AppNavigation(): ReactNode {
   );
 
   return (
-    <NavigationContainer theme={navigationTheme} documentTitle={DOCUMENT_TITLE}>
+    <NavigationContainer
+      ref={navigationRef}
+      onReady={() => setIsReady(true)}
+      theme={navigationTheme}
+      documentTitle={DOCUMENT_TITLE}>
       <FeedbackProvider>
-        <RootStack />
+        <HeaderAccessoryContext value={HEADER_ACCESSORY}>
+          <RootStack />
+        </HeaderAccessoryContext>
       </FeedbackProvider>
     </NavigationContainer>
   );

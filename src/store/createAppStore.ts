@@ -1,9 +1,12 @@
 import {configureStore} from '@reduxjs/toolkit';
+import {startTimerController} from '@modules/timers';
+import {checkpointSheetStopwatch} from './checkpointSheetStopwatch';
 import {rootReducer} from './rootReducer';
 import type {AppStore, ThunkContext} from './types';
 
+/** The store signals countdown expiry until `stopTimerController` is called. */
 export function createAppStore(context: ThunkContext): AppStore {
-  return configureStore({
+  const store = configureStore({
     reducer: rootReducer,
     // The state holds decrypted client data.
     devTools: false,
@@ -15,4 +18,8 @@ export function createAppStore(context: ThunkContext): AppStore {
         serializableCheck: false,
       }),
   });
+  startTimerController(store, context.services, () =>
+    store.dispatch(checkpointSheetStopwatch()),
+  );
+  return store;
 }

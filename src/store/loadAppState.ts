@@ -2,6 +2,7 @@ import {loadClients} from '@modules/clients';
 import {loadDraft} from '@modules/dataSheet';
 import {loadGoals} from '@modules/goals';
 import {loadSettings} from '@modules/settings';
+import {loadTimers} from '@modules/timers';
 import type {AppThunk} from './types';
 
 /** Replaces the whole state with what the database holds. */
@@ -11,5 +12,6 @@ export function loadAppState(): AppThunk {
     await dispatch(loadClients());
     await dispatch(loadGoals());
     await dispatch(loadDraft());
+    await dispatch(loadTimers());
   };
 }

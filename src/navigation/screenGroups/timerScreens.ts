@@ -1,3 +1,13 @@
+import {CountdownFullScreen} from '@screens/CountdownFullScreen/CountdownFullScreen';
 import type {ScreenGroup} from '../types';
 
-export const timerScreens: ScreenGroup = {};
+export const timerScreens: ScreenGroup = {
+  CountdownFullScreen: {
+    component: CountdownFullScreen,
+    options: {
+      orientation: 'all',
+      animation: 'fade',
+      autoHideHomeIndicator: true,
+    },
+  },
+};

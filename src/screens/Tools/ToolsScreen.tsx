@@ -10,6 +10,7 @@ import {Screen} from '@components/screen/Screen';
 import {SectionHeading} from '@components/SectionHeading';
 import {commonStrings} from '@locales/common';
 import {toolsStrings as strings} from '@locales/tools';
+import {useStartSession} from '@modules/dataSheet';
 import {ToolTile} from './ToolTile';
 
 const MEASURE_TOOLS = [
@@ -31,6 +32,7 @@ const WRITING_TOOLS = [
 
 export function ToolsScreen(): ReactNode {
   const navigation = useNavigation();
+  const startSession = useStartSession();
   return (
     <Screen isRoot title={commonStrings.tabs.Tools}>
       <SectionHeading title={strings.measure} isFlush />
@@ -39,7 +41,7 @@ export function ToolsScreen(): ReactNode {
           {...strings.dataSheet}
           icon="clipboard-check-outline"
           tone="primary"
-          onPress={() => navigation.navigate('DataSheet')}
+          onPress={() => startSession({clientIds: []})}
         />
         {MEASURE_TOOLS.map(({route, ...tileProps}) => (
           <ToolTile

@@ -55,3 +55,21 @@ export function setElapsedMs(
 ): Stopwatch {
   return {...stopwatch, accumulatedMs: elapsedMs, changedAt: now};
 }
+
+export function isStopwatchStarted({
+  isRunning,
+  accumulatedMs,
+}: Stopwatch): boolean {
+  return isRunning || accumulatedMs > 0;
+}
+
+/**
+ * Moves the running interval into `accumulatedMs`, which a later change of the
+ * device clock cannot reduce. Returns the same object when paused.
+ */
+export function checkpointStopwatch(
+  stopwatch: Stopwatch,
+  now: number,
+): Stopwatch {
+  return stopwatch.isRunning ? startStopwatch(stopwatch, now) : stopwatch;
+}

@@ -1,0 +1,125 @@
+import {AppState} from 'react-native';
+import type {Services, Unsubscribe} from '@services/types';
+import type {AppStore} from '@store/types';
+import {getRemainingMs} from '../helpers/countdown';
+import {SECOND_MS} from '../helpers/duration';
+import {getNotificationTime} from '../helpers/notification';
+import {
+  selectCountdown,
+  selectTimers,
+  selectTimersLoadCount,
+  timerFlagsChanged,
+} from '../slice';
+import {checkpointTimers, finishDueCountdown} from '../thunks';
+import {createNotificationSync} from './createNotificationSync';
+
+/** A timeout does not follow a change of the device clock, so the end time is checked this often. */
+const MAX_TIMEOUT_MS = SECOND_MS;
+
+const stopFunctions = new WeakMap<Services, Unsubscribe>();
+
+export function stopTimerController(services: Services): void {
+  stopFunctions.get(services)?.();
+  stopFunctions.delete(services);
+}
+
+/**
+ * Signals expiry and maintains the notification from `store` alone, whatever is
+ * mounted. It stops the controller of an earlier store with the same `services`.
+ * `onCheckpoint` is called whenever a stopwatch of another module needs a checkpoint.
+ */
+export function startTimerController(
+  store: AppStore,
+  services: Services,
+  onCheckpoint: () => void,
+): void {
+  stopTimerController(services);
+  const {dispatch, getState} = store;
+  let isStopped = false;
+  let isInBackground = AppState.currentState === 'background';
+  let timeoutId: ReturnType<typeof setTimeout> | undefined;
+  let previousState = getState();
+  const syncNotification = createNotificationSync(
+    store,
+    services.notifications,
+    () => isStopped,
+  );
+
+  function scheduleExpiryCheck(): void {
+    clearTimeout(timeoutId);
+    const countdown = selectCountdown(getState());
+    if (countdown.status === 'running' && !isInBackground) {
+      timeoutId = setTimeout(
+        () => {
+          dispatch(finishDueCountdown());
+          scheduleExpiryCheck();
+        },
+        Math.min(getRemainingMs(countdown, Date.now()), MAX_TIMEOUT_MS),
+      );
+    }
+  }
+
+  function checkpointAllTimers(): void {
+    dispatch(checkpointTimers());
+    onCheckpoint();
+  }
+
+  /** Time, permissions and the notification may all have changed while the app was not running. */
+  function reconcileTimers(): void {
+    if (!isInBackground) {
+      dispatch(finishDueCountdown({wasInBackground: true}));
+    }
+    checkpointAllTimers();
+    scheduleExpiryCheck();
+    syncNotification();
+  }
+
+  function handleStateChange(): void {
+    const state = getState();
+    const isReloaded =
+      selectTimersLoadCount(state) !== selectTimersLoadCount(previousState);
+    const previousTimers = selectTimers(previousState);
+    const timers = selectTimers(state);
+    previousState = state;
+    if (isReloaded) {
+      reconcileTimers();
+    } else if (
+      getNotificationTime(timers.countdown) !==
+        getNotificationTime(previousTimers.countdown) ||
+      timers.hasSound !== previousTimers.hasSound
+    ) {
+      scheduleExpiryCheck();
+      syncNotification();
+    }
+  }
+
+  function handleAppStateChange(appState: string): void {
+    const wasInBackground = isInBackground;
+    isInBackground = appState === 'background';
+    if (selectTimersLoadCount(getState()) === 0) {
+      return;
+    }
+    if (isInBackground) {
+      clearTimeout(timeoutId);
+      checkpointAllTimers();
+    } else if (wasInBackground) {
+      reconcileTimers();
+    }
+  }
+
+  const unsubscribeFromStore = store.subscribe(handleStateChange);
+  const appStateSubscription = AppState.addEventListener(
+    'change',
+    handleAppStateChange,
+  );
+  const unsubscribeFromPress = services.notifications.subscribeToPress(() =>
+    dispatch(timerFlagsChanged({isOpenRequested: true})),
+  );
+  stopFunctions.set(services, () => {
+    isStopped = true;
+    clearTimeout(timeoutId);
+    unsubscribeFromStore();
+    appStateSubscription.remove();
+    unsubscribeFromPress();
+  });
+}

@@ -1,0 +1,45 @@
+import type {TextStyle} from 'react-native';
+import {formatClock} from '@helpers/dateFormats';
+import {countdownStrings} from '@locales/timers';
+import type {Countdown} from '@modules/timers';
+import {spacing} from '@styles/tokens';
+
+/** The toolbar, the end time and the buttons. */
+const CONTROLS_HEIGHT = 170;
+/** An upper bound for the mean advance of a character in Inter Bold, in em. */
+const CHARACTER_WIDTH_EM = 0.62;
+const LINE_HEIGHT_EM = 1.2;
+
+interface FullScreenLayout {
+  isLandscape: boolean;
+  diskDiameter: number;
+  digitsStyle: TextStyle;
+}
+
+/** The largest disk and digits that fit `width` by `height`. */
+export function calculateLayout(
+  width: number,
+  height: number,
+  {status, totalMs}: Countdown,
+): FullScreenLayout {
+  const isLandscape = width > height;
+  const displayHeight = height - CONTROLS_HEIGHT;
+  const diskDiameter = isLandscape
+    ? Math.min(height, width * 0.45)
+    : Math.min(width, displayHeight * 0.68);
+  const textWidth = isLandscape ? width - diskDiameter - spacing.xl : width;
+  const textHeight = isLandscape ? displayHeight : displayHeight - diskDiameter;
+  const text =
+    status === 'finished' ? countdownStrings.finished : formatClock(totalMs);
+  const fontSize = Math.floor(
+    Math.min(
+      textWidth / (text.length * CHARACTER_WIDTH_EM),
+      textHeight / LINE_HEIGHT_EM,
+    ),
+  );
+  return {
+    isLandscape,
+    diskDiameter,
+    digitsStyle: {fontSize, lineHeight: fontSize * LINE_HEIGHT_EM},
+  };
+}
