@@ -1,0 +1,13 @@
+import {AppRegistry} from 'react-native';
+import {name as appName} from './app.json';
+import {App} from './src/App';
+import {createNativeServices} from './src/nativeModules/createNativeServices';
+
+// Created outside the component: Android runs notification events without mounting it.
+const services = createNativeServices();
+
+function Root() {
+  return <App services={services} />;
+}
+
+AppRegistry.registerComponent(appName, () => Root);
