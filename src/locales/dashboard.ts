@@ -19,8 +19,7 @@ export const dashboardStrings = {
 
   attentionTitle: 'Needs attention',
   readyToMarkMet: 'Ready to mark met',
-  goalDue: 'Goal due',
-  showAll: (count: number): string => `Show all ${count}`,
+  showMore: (hiddenCount: number): string => `Show more (${hiddenCount})`,
 
   sessionsPerMonth: 'Sessions per month',
   lastTwelveMonths: 'Last 12 months',
@@ -32,7 +31,6 @@ export const dashboardStrings = {
   diagnosesSubtitle: 'Active clients, by primary diagnosis',
   otherDiagnoses: 'Other',
   noDiagnosis: 'Not recorded',
-  noActiveClients: 'Active clients are counted here.',
   clientUnit: (count: number): string => (count === 1 ? 'client' : 'clients'),
   diagnosisSummary: (diagnosis: string, clientCount: number): string =>
     `${diagnosis}: ${formatCount(clientCount, 'client')}`,

@@ -1,5 +1,6 @@
 import type {CalendarDate} from '@helpers/calendarDate';
-import type {GoalDomain} from '@modules/goals';
+import type {ClientDueDate} from '@modules/clients';
+import type {Goal, GoalDomain} from '@modules/goals';
 import type {GoalResult} from '@modules/sessions';
 
 export interface CaseloadTotals {
@@ -26,6 +27,10 @@ export interface DomainAccuracy {
   accuracyPct: number;
   goalCount: number;
 }
+
+export type AttentionItem = {key: string; clientId: string} & (
+  {kind: 'dueDate'; dueDate: ClientDueDate} | {kind: 'readyGoal'; goal: Goal}
+);
 
 /** Each goal's results, oldest first. */
 export type ResultsByGoalId = Map<string, GoalResult[]>;

@@ -4,20 +4,26 @@ import type {ReactNode} from 'react';
 import {IconButton} from '@components/IconButton';
 import {Screen} from '@components/screen/Screen';
 import {toLocalNoon} from '@helpers/calendarDate';
+import {useIsPainted} from '@hooks/useIsPainted';
 import {useAppSelector} from '@hooks/useStore';
 import {useToday} from '@hooks/useToday';
 import {commonStrings} from '@locales/common';
 import {dashboardStrings as strings} from '@locales/dashboard';
+import {BackupReminder} from '@modules/backup';
 import {
+  InsightPanels,
   selectCaseloadTotals,
   TotalsGrid,
   UnassignedSessionsPanel,
   WelcomePanel,
 } from '@modules/dashboard';
+import {ResumeSessionPanel} from '@modules/dataSheet';
+import {TodayPanel} from '@modules/schedule';
 
 export function HomeScreen(): ReactNode {
   const navigation = useNavigation();
   const today = useToday();
+  const isPainted = useIsPainted();
   const hasClients = useAppSelector(
     state => selectCaseloadTotals(state).clientCount > 0,
   );
@@ -33,9 +39,15 @@ export function HomeScreen(): ReactNode {
           onPress={() => navigation.navigate('Settings')}
         />
       }>
+      <ResumeSessionPanel />
       <TotalsGrid />
       <UnassignedSessionsPanel />
-      {!hasClients && <WelcomePanel />}
+      {hasClients ? <TodayPanel /> : <WelcomePanel />}
+      {hasClients && isPainted && (
+        <InsightPanels>
+          <BackupReminder />
+        </InsightPanels>
+      )}
     </Screen>
   );
 }

@@ -1,0 +1,27 @@
+import {scheduleStrings as strings} from '@locales/schedule';
+import {formatClientName, type Client} from '@modules/clients';
+
+export function getWeekdayName(weekdayIndex: number): string {
+  return strings.weekdays[weekdayIndex] ?? '';
+}
+
+/** "Mon" */
+export function getShortWeekdayName(weekdayIndex: number): string {
+  return getWeekdayName(weekdayIndex).slice(0, 3);
+}
+
+/** An individual's full name, or a group's first names. */
+export function formatEntryTitle(clients: Client[]): string {
+  return clients
+    .map(client =>
+      clients.length === 1 ? formatClientName(client) : client.firstName,
+    )
+    .join(', ');
+}
+
+/** An individual's primary diagnosis, or "Group of 3". */
+export function describeEntryClients(clients: Client[]): string | undefined {
+  return clients.length > 1
+    ? strings.groupSize(clients.length)
+    : clients[0]?.diagnoses[0];
+}
