@@ -1,0 +1,11 @@
+import {useLazyModule} from '@hooks/useLazyModule';
+import type {GoalTemplate} from '../types';
+
+export function loadGoalCatalog(): Promise<{GOAL_TEMPLATES: GoalTemplate[]}> {
+  return import('../catalog');
+}
+
+/** Undefined until the templates have loaded. */
+export function useGoalTemplates(): GoalTemplate[] | undefined {
+  return useLazyModule(loadGoalCatalog)?.GOAL_TEMPLATES;
+}
