@@ -1,6 +1,85 @@
+import {formatCount} from './plural';
+
 export const sessionStrings = {
+  unassigned: 'Unassigned session',
+  group: 'Group',
+  makeUp: 'Make-up',
+  startSession: 'Start session',
+  trialCount: (count: number): string => formatCount(count, 'trial'),
+  noTrials: 'No trials',
+  noGoal: 'No goal',
+  shortCueLevels: {
+    independent: 'Indep.',
+    minimal: 'Min cues',
+    moderate: 'Mod cues',
+    maximal: 'Max cues',
+  },
+  goneTitle: 'This session was deleted',
+  goneMessage: 'Go back to see the sessions that remain.',
   missed: {
     title: 'Log a missed session',
     logged: (reason: string): string => `Logged: ${reason}`,
+  },
+  summary: {
+    title: 'Session summary',
+    edit: 'Edit session',
+    members: 'Group members',
+    notSaved: 'Note not saved',
+    export: 'Export',
+    makeSoapNote: 'Make SOAP note',
+    editSoapNote: 'Edit SOAP note',
+    soapNote: 'SOAP note',
+    copySoapNote: 'Copy SOAP note',
+    notesPlaceholder: 'What helped, and what to try next time',
+    missedNotesPlaceholder: 'The reason, or who was told',
+    noTargetsMessage: 'Add counts from paper, or keep this as a note.',
+    addCounts: 'Add counts',
+    reachedTarget: (goalLabel: string, sessionCount: number): string =>
+      sessionCount === 1
+        ? `${goalLabel} reached its target`
+        : `${goalLabel} reached its target ${sessionCount} sessions in a row`,
+    markMet: 'Mark met',
+    markGoalMet: (goalLabel: string): string => `Mark met, ${goalLabel}`,
+    markedMet: 'Goal marked met',
+    makeUpFor: (date: string): string => `Make-up for ${date}`,
+    madeUpOn: (date: string): string => `Made up on ${date}`,
+    notMadeUpTitle: 'Not made up',
+    notMadeUpMessage:
+      'Start the make-up now, or log one that already took place.',
+    startMakeUp: 'Start make-up',
+    logMakeUp: 'Log make-up from paper',
+  },
+  assignment: {
+    bannerTitle: 'No client yet',
+    bannerMessage: 'Assign it so that it counts toward their progress.',
+    assign: 'Assign',
+    pickerTitle: 'Assign to a client',
+    linkTitle: 'Link targets to goals',
+    linkSubtitle: 'A linked target appears in that goal’s progress.',
+    confirm: (firstName: string): string => `Assign to ${firstName}`,
+    assigned: (name: string): string => `Assigned to ${name}`,
+  },
+  exportText: {
+    title: 'Speech-language therapy session',
+    client: (name: string): string => `Client: ${name}`,
+    date: (date: string, time: string): string => `Date: ${date}, ${time}`,
+    duration: (duration: string, isGroup: boolean): string =>
+      `Length: ${duration}, ${isGroup ? 'group' : 'individual'}`,
+    missed: (reason: string): string => `Missed: ${reason}`,
+    makeUp: 'Make-up for a missed session',
+    results: 'Results',
+    notes: 'Notes',
+  },
+  timeline: {
+    logPast: 'Log past session',
+    today: 'Today',
+    logMissed: 'Log missed',
+    madeUp: 'Made up',
+    attendedCount: (count: number): string => formatCount(count, 'session'),
+    missedCount: (count: number): string => `${count} missed`,
+    moreTargets: (count: number): string => formatCount(count, 'more target'),
+    emptyTitle: 'No sessions yet',
+    emptyMessage: (firstName: string): string =>
+      `${firstName}’s sessions and absences appear here, month by month.`,
   },
 };

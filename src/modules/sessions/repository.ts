@@ -1,11 +1,10 @@
-import {defineTable} from '@database/defineTable';
-import type {Executor, Transaction} from '@database/types';
+import {createPlaceholders, defineTable} from '@database/defineTable';
+import type {Executor} from '@database/types';
 import {groupBy} from '@helpers/collections';
-import {goalTable, type Goal} from '@modules/goals';
-import {countTrials} from './helpers/accuracy';
 import {
   sessionSchema,
   trialTargetSchema,
+  type Attendance,
   type GoalResult,
   type Session,
   type SessionRecord,
@@ -40,17 +39,74 @@ export const trialTargetTable = defineTable({
   ],
 });
 
+async function attachTargets(
+  executor: Executor,
+  sessions: Session[],
+): Promise<SessionRecord[]> {
+  const sessionIds = sessions.map(session => session.id);
+  const targetsBySessionId = groupBy(
+    await trialTargetTable.select(
+      executor,
+      `WHERE sessionId IN (${createPlaceholders(sessionIds)}) ORDER BY sortIndex`,
+      sessionIds,
+    ),
+    target => target.sessionId,
+  );
+  return sessions.map(session => ({
+    session,
+    targets: targetsBySessionId.get(session.id) ?? [],
+  }));
+}
+
 export async function findSessionRecord(
   executor: Executor,
   sessionId: string,
 ): Promise<SessionRecord | null> {
-  const session = await sessionTable.find(executor, sessionId);
-  const targets = await trialTargetTable.select(
+  const sessions = await sessionTable.select(executor, 'WHERE id = ?', [
+    sessionId,
+  ]);
+  const [record] = await attachTargets(executor, sessions);
+  return record ?? null;
+}
+
+/** Every member's record for a group session; empty when `sessionId` does not exist. */
+export async function listGroupRecords(
+  executor: Executor,
+  sessionId: string,
+): Promise<SessionRecord[]> {
+  const sessions = await sessionTable.select(
     executor,
-    'WHERE sessionId = ? ORDER BY sortIndex',
-    [sessionId],
+    `WHERE id = ? OR groupSessionId = (SELECT groupSessionId FROM sessions WHERE id = ?)
+     ORDER BY rowid`,
+    [sessionId, sessionId],
   );
-  return session && {session, targets};
+  return attachTargets(executor, sessions);
+}
+
+/** The client's latest `limit` sessions, newest first. */
+export async function listRecentRecords(
+  executor: Executor,
+  clientId: string,
+  limit: number,
+): Promise<SessionRecord[]> {
+  const sessions = await sessionTable.select(
+    executor,
+    'WHERE clientId = ? ORDER BY date DESC, rowid DESC LIMIT ?',
+    [clientId, limit],
+  );
+  return attachTargets(executor, sessions);
+}
+
+/** All of the client's sessions, newest first. */
+export function listAttendance(
+  executor: Executor,
+  clientId: string | null,
+): Promise<Attendance[]> {
+  return executor.execute<Attendance>(
+    `SELECT id, date, durationSec, attendanceStatus, makeUpForSessionId
+     FROM sessions WHERE clientId = ? ORDER BY date DESC, rowid DESC`,
+    [clientId],
+  );
 }
 
 export async function findLastAttendedSession(
@@ -81,33 +137,4 @@ export async function listGoalResults(
     [clientId],
   );
   return groupBy(results, result => result.goalId);
-}
-
-/**
- * Saves a session and replaces its targets. Returns the goals that its trials
- * moved from not_started to in_progress.
- */
-export async function saveSessionRecord(
-  transaction: Transaction,
-  {session, targets}: SessionRecord,
-): Promise<Goal[]> {
-  await sessionTable.save(transaction, [session]);
-  await transaction.execute('DELETE FROM trial_targets WHERE sessionId = ?', [
-    session.id,
-  ]);
-  await trialTargetTable.save(transaction, targets);
-
-  const triedGoalIds = targets
-    .filter(target => countTrials(target) > 0)
-    .map(target => target.goalId);
-  const unstartedGoals = await goalTable.select(
-    transaction,
-    "WHERE clientId = ? AND status = 'not_started'",
-    [session.clientId],
-  );
-  const startedGoals = unstartedGoals
-    .filter(goal => triedGoalIds.includes(goal.id))
-    .map((goal): Goal => ({...goal, status: 'in_progress'}));
-  await goalTable.save(transaction, startedGoals);
-  return startedGoals;
 }

@@ -1,9 +1,30 @@
-import type {Transaction} from '@database/types';
+import type {Database, Transaction} from '@database/types';
 import {goalsSaved, type Goal} from '@modules/goals';
 import type {AppThunk} from '@store/types';
 import {createSession} from './helpers/createSession';
-import {saveSessionRecord, sessionTable} from './repository';
-import type {MissedSessionRequest, SessionRecord} from './types';
+import {sessionTable} from './repository';
+import {correctSessionRecord, saveSessionRecord} from './sessionWrites';
+import type {
+  MissedSessionRequest,
+  Session,
+  SessionChanges,
+  SessionRecord,
+  TargetValues,
+  TrialTarget,
+} from './types';
+
+function createTargets(
+  database: Database,
+  sessionId: string,
+  targets: TargetValues[],
+): TrialTarget[] {
+  return targets.map((target, sortIndex) => ({
+    ...target,
+    id: database.createId(),
+    sessionId,
+    sortIndex,
+  }));
+}
 
 /** Saves all `records` in one transaction, which `beforeCommit` can extend. */
 export function saveSessions(
@@ -19,6 +40,49 @@ export function saveSessions(
       await beforeCommit?.(transaction);
     });
     dispatch(goalsSaved(startedGoals));
+  };
+}
+
+export function logPastSession(
+  fields: Required<SessionChanges>,
+  targets: TargetValues[],
+): AppThunk<Promise<Session>> {
+  return async (dispatch, _getState, {database}) => {
+    const session = createSession({id: database.createId(), ...fields});
+    await dispatch(
+      saveSessions([
+        {session, targets: createTargets(database, session.id, targets)},
+      ]),
+    );
+    return session;
+  };
+}
+
+/** Merges `changes` into the stored session and replaces its targets. */
+export function correctSession(
+  sessionId: string,
+  changes: SessionChanges,
+  targets: TargetValues[],
+): AppThunk<Promise<Session>> {
+  return async (dispatch, _getState, {database}) => {
+    const {session, startedGoals} = await database.runTransaction(transaction =>
+      correctSessionRecord(
+        transaction,
+        sessionId,
+        changes,
+        createTargets(database, sessionId, targets),
+      ),
+    );
+    dispatch(goalsSaved(startedGoals));
+    return session;
+  };
+}
+
+export function saveSessionNotes(sessionId: string, notes: string): AppThunk {
+  return async (_dispatch, _getState, {database}) => {
+    await database.runTransaction(transaction =>
+      sessionTable.update(transaction, sessionId, {notes}),
+    );
   };
 }
 

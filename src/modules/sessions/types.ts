@@ -78,3 +78,25 @@ export interface MissedSessionRequest {
   date: number;
   scheduleEntryId?: string | null;
 }
+
+/** The fields of a session that are read without decryption. */
+export type Attendance = Pick<
+  Session,
+  'id' | 'date' | 'durationSec' | 'attendanceStatus' | 'makeUpForSessionId'
+>;
+
+/** The fields that a correction may change. */
+export type SessionChanges = Partial<
+  Pick<
+    Session,
+    | 'clientId'
+    | 'date'
+    | 'durationSec'
+    | 'notes'
+    | 'attendanceStatus'
+    | 'makeUpForSessionId'
+  >
+>;
+
+/** A target's content, without its position in a session. */
+export type TargetValues = Omit<TrialTarget, 'id' | 'sessionId' | 'sortIndex'>;

@@ -1,6 +1,8 @@
 import {sumBy} from '@helpers/collections';
 import {roundQuotient} from '@helpers/numbers';
+import {formatPct} from '@helpers/text';
 import {clinicalTerms} from '@locales/clinicalTerms';
+import type {CueLevel} from '@modules/goals';
 import type {TrialCounts} from '../types';
 
 export function countTrials({correct, incorrect}: TrialCounts): number {
@@ -25,4 +27,19 @@ export function poolTrialCounts(results: readonly TrialCounts[]): TrialCounts {
 /** "17 of 20" */
 export function formatTrialRatio(counts: TrialCounts): string {
   return clinicalTerms.trialRatio(counts.correct, countTrials(counts));
+}
+
+/** "85%", or a dash when there are no trials. */
+export function formatAccuracy(counts: TrialCounts): string {
+  return formatPct(calculateAccuracyPct(counts));
+}
+
+/** "85% (17 of 20) with minimal cues". Mentions a cue level only when one was recorded. */
+export function describeResult(
+  result: TrialCounts & {cueLevel?: CueLevel | null},
+): string {
+  const scoreText = `${formatAccuracy(result)} (${formatTrialRatio(result)})`;
+  return result.cueLevel
+    ? `${scoreText} ${clinicalTerms.cuePhrases[result.cueLevel]}`
+    : scoreText;
 }

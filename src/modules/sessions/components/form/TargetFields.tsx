@@ -1,0 +1,141 @@
+import type {ReactNode} from 'react';
+import {useWatch} from 'react-hook-form';
+import {StyleSheet} from 'react-native';
+import {AppText} from '@components/AppText';
+import {FormTextField} from '@components/fields/FormTextField';
+import {IconButton} from '@components/IconButton';
+import {Panel} from '@components/Panel';
+import {Row} from '@components/Row';
+import {clinicalTerms} from '@locales/clinicalTerms';
+import {sessionFormStrings as strings} from '@locales/sessionForm';
+import {sessionStrings} from '@locales/sessions';
+import {CUE_LEVELS, getGoalLabel, type Goal} from '@modules/goals';
+import {layoutStyles} from '@styles/layoutStyles';
+import {spacing} from '@styles/tokens';
+import {formatAccuracy, poolTrialCounts} from '../../helpers/accuracy';
+import {targetFormSchema} from '../../helpers/sessionFormSchema';
+import {BLANK_TARGET} from '../../helpers/sessionFormValues';
+import {OptionButton} from './OptionButton';
+import type {SessionFormMethods} from './types';
+
+const CUE_OPTIONS = [
+  ...CUE_LEVELS.map(value => ({value, label: clinicalTerms.cueLevels[value]})),
+  {value: null, label: strings.noCueLevel},
+];
+const CHANGE_OPTIONS = {shouldDirty: true};
+
+interface TargetFieldsProps {
+  form: SessionFormMethods;
+  index: number;
+  goals: Goal[];
+  onRemove: () => void;
+}
+
+export function TargetFields({
+  form: {control, setValue, setFocus, clearErrors},
+  index,
+  goals,
+  onRemove,
+}: TargetFieldsProps): ReactNode {
+  const path = `targets.${index}` as const;
+  // The watched value is undefined for one render while the target is being removed.
+  const target = useWatch({control, name: path}) ?? BLANK_TARGET;
+  const positionName = strings.targetName(index + 1);
+  const name = target.label.trim() || positionName;
+  const counts = poolTrialCounts(
+    targetFormSchema.safeParse({...target, label: name}).data ?? [],
+  );
+  const goalOptions = goals.map(goal => ({
+    value: goal.id,
+    label: getGoalLabel(goal),
+  }));
+
+  /** A label that was blank or came from a goal follows the chosen goal. */
+  function changeGoal(goalId: string | null): void {
+    const goalOption = goalOptions.find(({value}) => value === goalId);
+    const isOwnLabel =
+      target.label.trim() !== '' &&
+      !goalOptions.some(({label}) => label === target.label);
+    if (goalOption && !isOwnLabel) {
+      setValue(`${path}.label`, goalOption.label, CHANGE_OPTIONS);
+      clearErrors(`${path}.label`);
+    }
+    setValue(`${path}.goalId`, goalId, CHANGE_OPTIONS);
+  }
+
+  function renderCountField(
+    countName: 'correct' | 'incorrect',
+    onNext?: () => void,
+  ): ReactNode {
+    return (
+      <FormTextField
+        control={control}
+        name={`${path}.${countName}`}
+        label={strings[countName]}
+        aria-label={`${strings[countName]}, ${name}`}
+        keyboardType="number-pad"
+        selectTextOnFocus
+        onNext={onNext}
+        style={layoutStyles.fill}
+      />
+    );
+  }
+
+  return (
+    <Panel style={styles.panel}>
+      <FormTextField
+        control={control}
+        name={`${path}.label`}
+        label={positionName}
+        isLabelHidden
+        placeholder={strings.targetPlaceholder}
+        onNext={() => setFocus(`${path}.correct`)}
+        trailing={
+          <IconButton
+            icon="trash-can-outline"
+            label={`${strings.remove}, ${name}`}
+            onPress={onRemove}
+          />
+        }
+      />
+      <Row gap="md" style={styles.counts}>
+        {renderCountField('correct', () => setFocus(`${path}.incorrect`))}
+        {renderCountField('incorrect')}
+        <AppText variant="title" isTabular style={styles.accuracy}>
+          {formatAccuracy(counts)}
+        </AppText>
+      </Row>
+      <Row isWrapping style={styles.options}>
+        <OptionButton
+          title={`${strings.cueLevel}, ${name}`}
+          icon="hand-heart-outline"
+          options={CUE_OPTIONS}
+          value={target.cueLevel}
+          onChange={cueLevel =>
+            setValue(`${path}.cueLevel`, cueLevel, CHANGE_OPTIONS)
+          }
+        />
+        {goals.length > 0 && (
+          <OptionButton
+            title={`${strings.goal}, ${name}`}
+            icon="target"
+            options={[
+              ...goalOptions,
+              {value: null, label: sessionStrings.noGoal},
+            ]}
+            value={target.goalId}
+            onChange={changeGoal}
+          />
+        )}
+      </Row>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {paddingBottom: spacing.sm},
+  counts: {alignItems: 'flex-start'},
+  // Level with the text inside the count fields, below their labels.
+  accuracy: {minWidth: 68, marginTop: 39, textAlign: 'right'},
+  options: {rowGap: 0, marginTop: -spacing.xs},
+});

@@ -1,0 +1,122 @@
+import type {ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+import {AppText} from '@components/AppText';
+import {Badge} from '@components/Badge';
+import {ListRow} from '@components/ListRow';
+import {Row} from '@components/Row';
+import {
+  formatFullDate,
+  formatMinutes,
+  formatTimeOfDay,
+} from '@helpers/dateFormats';
+import {joinDetails} from '@helpers/text';
+import {clinicalTerms} from '@locales/clinicalTerms';
+import {sessionStrings as strings} from '@locales/sessions';
+import {layoutStyles} from '@styles/layoutStyles';
+import {spacing} from '@styles/tokens';
+import {
+  countTrials,
+  describeResult,
+  formatAccuracy,
+} from '../../helpers/accuracy';
+import {isAttended} from '../../helpers/attendance';
+import type {SessionRecord} from '../../types';
+import {DayTile} from './DayTile';
+
+const MAX_VISIBLE_TARGET_COUNT = 3;
+
+interface SessionRowProps {
+  record: SessionRecord;
+  isMadeUp: boolean;
+  onPress: () => void;
+}
+
+export function SessionRow({
+  record: {session, targets},
+  isMadeUp,
+  onPress,
+}: SessionRowProps): ReactNode {
+  const hasAttended = isAttended(session);
+  const timeText = formatTimeOfDay(session.date);
+  const title = hasAttended
+    ? joinDetails([
+        timeText,
+        formatMinutes(session.durationSec),
+        session.groupSessionId && strings.group,
+      ])
+    : clinicalTerms.attendanceStatuses[session.attendanceStatus];
+  const linkLabel = isMadeUp
+    ? strings.timeline.madeUp
+    : session.makeUpForSessionId && strings.makeUp;
+  const triedTargets = targets.filter(target => countTrials(target) > 0);
+  const hiddenTargetCount = triedTargets.length - MAX_VISIBLE_TARGET_COUNT;
+
+  return (
+    <ListRow
+      title={title}
+      subtitle={hasAttended ? undefined : timeText}
+      leading={
+        <DayTile
+          date={session.date}
+          tone={hasAttended ? 'primary' : 'warning'}
+        />
+      }
+      accessibilityLabel={joinDetails([
+        formatFullDate(session.date),
+        title,
+        linkLabel,
+        ...triedTargets.map(
+          target => `${target.label} ${describeResult(target)}`,
+        ),
+      ])}
+      onPress={onPress}>
+      {triedTargets.slice(0, MAX_VISIBLE_TARGET_COUNT).map((target, index) => (
+        <Row key={index} style={styles.result}>
+          <AppText
+            variant="bodySmall"
+            numberOfLines={1}
+            style={layoutStyles.fill}>
+            {target.label}
+          </AppText>
+          {target.cueLevel && (
+            <AppText variant="caption" color="onSurfaceVariant">
+              {strings.shortCueLevels[target.cueLevel]}
+            </AppText>
+          )}
+          <AppText variant="label" isTabular style={styles.accuracy}>
+            {formatAccuracy(target)}
+          </AppText>
+        </Row>
+      ))}
+      {hiddenTargetCount > 0 && (
+        <AppText variant="caption" color="onSurfaceVariant">
+          {strings.timeline.moreTargets(hiddenTargetCount)}
+        </AppText>
+      )}
+      {session.notes !== '' && (
+        <AppText
+          variant="caption"
+          color="onSurfaceVariant"
+          numberOfLines={1}
+          style={styles.footnote}>
+          {session.notes}
+        </AppText>
+      )}
+      {linkLabel && (
+        <Row style={styles.footnote}>
+          <Badge
+            label={linkLabel}
+            tone="teal"
+            icon="calendar-refresh-outline"
+          />
+        </Row>
+      )}
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  result: {marginTop: spacing.xxs},
+  accuracy: {minWidth: 36, textAlign: 'right'},
+  footnote: {marginTop: spacing.xs},
+});

@@ -1,0 +1,56 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactNode} from 'react';
+import {Button} from '@components/Button';
+import {Row} from '@components/Row';
+import {formatSignature} from '@helpers/formatSignature';
+import {useAppSelector} from '@hooks/useStore';
+import {useTextExport} from '@hooks/useTextExport';
+import {commonStrings} from '@locales/common';
+import {sessionStrings} from '@locales/sessions';
+import {useClient} from '@modules/clients';
+import {
+  formatSessionText,
+  isAttended,
+  type SessionRecord,
+} from '@modules/sessions';
+import {selectSettings} from '@modules/settings';
+import {layoutStyles} from '@styles/layoutStyles';
+
+const strings = sessionStrings.summary;
+
+export function SummaryActions({record}: {record: SessionRecord}): ReactNode {
+  const navigation = useNavigation();
+  const {session} = record;
+  const client = useClient(session.clientId);
+  const signature = formatSignature(useAppSelector(selectSettings));
+  const {copyText, shareText} = useTextExport();
+  const text = formatSessionText(record, client, signature);
+  return (
+    <>
+      <Row>
+        <Button
+          label={commonStrings.copy}
+          icon="content-copy"
+          variant="tonal"
+          onPress={() => copyText(text)}
+          style={layoutStyles.fill}
+        />
+        <Button
+          label={strings.export}
+          icon="export-variant"
+          variant="tonal"
+          onPress={() => shareText(text, strings.title)}
+          style={layoutStyles.fill}
+        />
+      </Row>
+      {isAttended(session) && (
+        <Button
+          label={session.soapText ? strings.editSoapNote : strings.makeSoapNote}
+          onPress={() =>
+            navigation.navigate('SoapNote', {sessionId: session.id})
+          }
+        />
+      )}
+    </>
+  );
+}
