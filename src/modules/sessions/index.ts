@@ -21,6 +21,7 @@ export * from './helpers/mastery';
 export {createSessionFormSchema} from './helpers/sessionFormSchema';
 export * from './hooks/useGoalResults';
 export * from './hooks/useGroupRecords';
+export * from './hooks/useLogMissedSession';
 export * from './hooks/useNoteDrafts';
 export * from './hooks/useSaveSessionForm';
 export * from './hooks/useSessionFormSource';

@@ -7,6 +7,8 @@ import {useToday} from '@hooks/useToday';
 import {progressStrings as strings} from '@locales/progress';
 import type {Client} from '@modules/clients';
 import {useStartSession} from '@modules/dataSheet';
+import {FluencyProgressPanel} from '@modules/fluency';
+import {MluProgressPanel} from '@modules/mlu';
 import {
   getDefaultRange,
   getRangeStart,
@@ -46,8 +48,10 @@ export function ProgressContent({client}: {client: Client}): ReactNode {
             sinceDate={sinceDate}
             onShowAll={() => setRange('all')}
             onAddGoal={() => navigation.navigate('GoalEdit', {clientId})}
-            onStartSession={() => startSession({clientIds: [clientId]})}
-          />
+            onStartSession={() => startSession({clientIds: [clientId]})}>
+            <FluencyProgressPanel clientId={clientId} sinceDate={sinceDate} />
+            <MluProgressPanel clientId={clientId} sinceDate={sinceDate} />
+          </GoalProgressList>
         )}
       </QueryView>
     </>

@@ -1,14 +1,10 @@
 import type {ReactNode} from 'react';
-import {useSnackbar} from '@components/feedback/FeedbackContext';
 import {ActionSheet} from '@components/overlays/ActionSheet';
-import {useAsyncAction} from '@hooks/useAsyncAction';
-import {useAppDispatch} from '@hooks/useStore';
 import {clinicalTerms} from '@locales/clinicalTerms';
-import {commonStrings} from '@locales/common';
 import {sessionStrings} from '@locales/sessions';
 import {MISSED_STATUS_ICONS} from '../helpers/missedStatusIcons';
-import {deleteSessions, logMissedSession} from '../thunks';
-import {MISSED_STATUSES, type MissedStatus} from '../types';
+import {useLogMissedSession} from '../hooks/useLogMissedSession';
+import {MISSED_STATUSES} from '../types';
 
 interface MissedSessionSheetProps {
   clientIds: string[];
@@ -28,32 +24,7 @@ export function MissedSessionSheet({
   subtitle,
   onDismiss,
 }: MissedSessionSheetProps): ReactNode {
-  const dispatch = useAppDispatch();
-  const showSnackbar = useSnackbar();
-  const undoAction = useAsyncAction(
-    (sessionIds: string[]) => dispatch(deleteSessions(sessionIds)),
-    commonStrings.deleteFailed,
-  );
-  const logAction = useAsyncAction(async (attendanceStatus: MissedStatus) => {
-    const sessionIds = await dispatch(
-      logMissedSession({
-        clientIds,
-        attendanceStatus,
-        date: date ?? Date.now(),
-        scheduleEntryId,
-      }),
-    );
-    showSnackbar({
-      message: sessionStrings.missed.logged(
-        clinicalTerms.attendanceStatuses[attendanceStatus],
-      ),
-      action: {
-        label: commonStrings.undo,
-        onPress: () => undoAction.run(sessionIds),
-      },
-    });
-  });
-
+  const logMissed = useLogMissedSession();
   return (
     <ActionSheet
       title={sessionStrings.missed.title}
@@ -61,7 +32,13 @@ export function MissedSessionSheet({
       actions={MISSED_STATUSES.map(status => ({
         label: clinicalTerms.attendanceStatuses[status],
         icon: MISSED_STATUS_ICONS[status],
-        onPress: () => logAction.run(status),
+        onPress: () =>
+          logMissed({
+            clientIds,
+            attendanceStatus: status,
+            date: date ?? Date.now(),
+            scheduleEntryId,
+          }),
       }))}
       onDismiss={onDismiss}
     />
