@@ -7,7 +7,7 @@ import {
   type CountdownTransition,
 } from './helpers/countdown';
 import {MINUTE_MS} from './helpers/duration';
-import {wasExpiryNotified} from './helpers/notification';
+import {canDeliverNotification} from './helpers/notification';
 import {checkpointStopwatch} from './helpers/stopwatch';
 import {storedTimers} from './repository';
 import {
@@ -17,16 +17,14 @@ import {
   timersChanged,
   timersLoaded,
 } from './slice';
-import {DEFAULT_TIMERS, timersSchema, type Timers} from './types';
+import type {Timers} from './types';
 
 /** An expiry that is signalled later than this only vibrates. */
 const MAX_SOUND_DELAY_MS = MINUTE_MS;
 
 export function loadTimers(): AppThunk {
   return async (dispatch, _getState, {database}) => {
-    // A restored backup can hold any value here, and timers are not worth a failed start-up.
-    const schema = timersSchema.catch(DEFAULT_TIMERS);
-    dispatch(timersLoaded(schema.parse(await storedTimers.read(database))));
+    dispatch(timersLoaded(await storedTimers.read(database)));
   };
 }
 
@@ -73,7 +71,10 @@ export function finishDueCountdown({
       return;
     }
     dispatch(updateTimers({countdown}));
-    if (!wasInBackground || !wasExpiryNotified(timers, now)) {
+    if (
+      !wasInBackground ||
+      !canDeliverNotification(timers.notificationProblem)
+    ) {
       const delayMs = now - (getEndTime(countdown) ?? now);
       dispatch(signalExpiry(timers.hasSound && delayMs <= MAX_SOUND_DELAY_MS));
     }

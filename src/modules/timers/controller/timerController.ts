@@ -16,16 +16,17 @@ import {createNotificationSync} from './createNotificationSync';
 /** A timeout does not follow a change of the device clock, so the end time is checked this often. */
 const MAX_TIMEOUT_MS = SECOND_MS;
 
-const stopFunctions = new WeakMap<Services, Unsubscribe>();
+// The device holds one countdown notification, so a process has one controller.
+let stopActiveController: Unsubscribe | undefined;
 
-export function stopTimerController(services: Services): void {
-  stopFunctions.get(services)?.();
-  stopFunctions.delete(services);
+export function stopTimerController(): void {
+  stopActiveController?.();
+  stopActiveController = undefined;
 }
 
 /**
  * Signals expiry and maintains the notification from `store` alone, whatever is
- * mounted. It stops the controller of an earlier store with the same `services`.
+ * mounted. It stops the controller of an earlier store.
  * `onCheckpoint` is called whenever a stopwatch of another module needs a checkpoint.
  */
 export function startTimerController(
@@ -33,7 +34,7 @@ export function startTimerController(
   services: Services,
   onCheckpoint: () => void,
 ): void {
-  stopTimerController(services);
+  stopTimerController();
   const {dispatch, getState} = store;
   let isStopped = false;
   let isInBackground = AppState.currentState === 'background';
@@ -115,11 +116,11 @@ export function startTimerController(
   const unsubscribeFromPress = services.notifications.subscribeToPress(() =>
     dispatch(timerFlagsChanged({isOpenRequested: true})),
   );
-  stopFunctions.set(services, () => {
+  stopActiveController = () => {
     isStopped = true;
     clearTimeout(timeoutId);
     unsubscribeFromStore();
     appStateSubscription.remove();
     unsubscribeFromPress();
-  });
+  };
 }
