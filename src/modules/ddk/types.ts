@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {idSchema, instantSchema} from '@database/fieldSchemas';
+import type {SampleDraft} from '@modules/samples';
 
 export const DDK_TASKS = ['AMR_pa', 'AMR_ta', 'AMR_ka', 'SMR'] as const;
 export const MAX_DDK_SECONDS = 60;
@@ -17,3 +18,12 @@ export const ddkResultSchema = z.object({
 export type DdkResult = z.infer<typeof ddkResultSchema>;
 export type DdkTask = DdkResult['task'];
 export type DdkMeasurement = Pick<DdkResult, 'task' | 'count' | 'seconds'>;
+
+/** Each tap writes the count and its time, so an interrupted run keeps both. */
+export interface DdkDraft extends SampleDraft {
+  task: DdkTask;
+  countText: string;
+  secondsText: string;
+  /** Whole years. Used when there is no client with a date of birth. */
+  ageText: string;
+}

@@ -1,4 +1,5 @@
 import {CountdownFullScreen} from '@screens/CountdownFullScreen/CountdownFullScreen';
+import {DdkCalculatorScreen} from '@screens/DdkCalculator/DdkCalculatorScreen';
 import type {ScreenGroup} from '../types';
 
 export const timerScreens: ScreenGroup = {
@@ -10,4 +11,5 @@ export const timerScreens: ScreenGroup = {
       autoHideHomeIndicator: true,
     },
   },
+  DdkCalculator: {component: DdkCalculatorScreen},
 };

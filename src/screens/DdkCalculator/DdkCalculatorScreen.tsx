@@ -1,0 +1,34 @@
+import {useState, type ReactNode} from 'react';
+import {ddkStrings} from '@locales/ddk';
+import {createDdkDraftKind} from '@modules/ddk';
+import {SampleGate, useOpenDraft} from '@modules/samples';
+import type {StackScreenProps} from '@navigation/types';
+import {DdkForm} from './DdkForm';
+
+/** Stays open after a save, with the same client and task, since the four tasks are given in a row. */
+export function DdkCalculatorScreen({
+  navigation,
+  route,
+}: StackScreenProps<'DdkCalculator'>): ReactNode {
+  const [draftKind, setDraftKind] = useState(createDdkDraftKind);
+  const query = useOpenDraft(draftKind, route.params);
+  return (
+    <SampleGate title={ddkStrings.title} query={query}>
+      {({draft, otherDraft}) => (
+        <DdkForm
+          key={draft.id}
+          draftKind={draftKind}
+          initialDraft={draft}
+          otherDraft={otherDraft}
+          onResumeOther={clientId =>
+            navigation.replace('DdkCalculator', {clientId})
+          }
+          onSaved={(savedDraft, clientId) => {
+            setDraftKind(createDdkDraftKind(savedDraft));
+            navigation.setParams({clientId});
+          }}
+        />
+      )}
+    </SampleGate>
+  );
+}
