@@ -22,6 +22,12 @@ export const billingStrings = {
     icd10: 'ICD-10-CM',
     modifier: 'Modifier',
   },
+  codeTitles: {
+    cpt: 'Procedure code',
+    hcpcs: 'Equipment code',
+    icd10: 'Diagnosis code',
+    modifier: 'Modifier',
+  },
   timed: 'Timed',
   timedAddOn: 'Add-on',
   untimed: 'Untimed',

@@ -1,0 +1,71 @@
+import type {ReactNode} from 'react';
+import {useWindowDimensions, View} from 'react-native';
+import {AppText} from '@components/AppText';
+import {createThemedStyles} from '@styles/theme';
+import {sizes, spacing} from '@styles/tokens';
+import {COLUMN_GAP, layOutColumns} from '../helpers/layOutColumns';
+import {StackedTable} from './StackedTable';
+
+/** The screen's and the panel's padding, on both sides. */
+const HORIZONTAL_INSET = 4 * spacing.lg;
+
+/** A grid when the columns fit, and otherwise stacked. `rows[0]` is the header. */
+export function ReferenceTable({rows}: {rows: string[][]}): ReactNode {
+  const styles = useStyles();
+  const {width, fontScale} = useWindowDimensions();
+  const columns = layOutColumns(
+    rows,
+    Math.min(width, sizes.maxContentWidth) - HORIZONTAL_INSET,
+    fontScale,
+  );
+  if (!columns) {
+    return <StackedTable rows={rows} />;
+  }
+  const [headers = [], ...bodyRows] = rows;
+  return (
+    <View role="table">
+      <View role="row" style={styles.header}>
+        {headers.map((header, index) => (
+          <AppText
+            key={header}
+            role="columnheader"
+            variant="captionStrong"
+            color="onSurfaceVariant"
+            style={[styles.cell, columns[index]]}>
+            {header}
+          </AppText>
+        ))}
+      </View>
+      {bodyRows.map(row => (
+        <View key={row.join()} role="row" style={styles.row}>
+          {row.map((cell, index) => (
+            <AppText
+              key={headers[index]}
+              role="cell"
+              variant={index === 0 ? 'label' : 'bodySmall'}
+              style={[styles.cell, columns[index]]}>
+              {cell}
+            </AppText>
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: COLUMN_GAP,
+    paddingBottom: spacing.sm,
+  },
+  row: {
+    flexDirection: 'row',
+    gap: COLUMN_GAP,
+    paddingVertical: 10,
+    borderTopWidth: 1,
+    borderTopColor: colors.outlineVariant,
+  },
+  cell: {flexShrink: 1, minWidth: 0},
+}));
