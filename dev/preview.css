@@ -64,3 +64,8 @@ dialog button,
   padding: 0 16px;
   font: inherit;
 }
+
+/* A multiline TextInput grows with its text on a phone. */
+textarea {
+  field-sizing: content;
+}

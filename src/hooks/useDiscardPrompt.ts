@@ -15,10 +15,7 @@ export function useDiscardPrompt(hasUnsavedEdits: boolean): () => void {
   usePreventRemove(hasUnsavedEdits, async ({data}) => {
     if (
       isRemovalAllowed.current ||
-      (await requestConfirmation({
-        ...commonStrings.discardPrompt,
-        isDestructive: true,
-      }))
+      (await requestConfirmation(commonStrings.discardPrompt))
     ) {
       navigation.dispatch(data.action);
     }

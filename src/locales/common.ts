@@ -34,6 +34,7 @@ export const commonStrings = {
     message: 'What you entered here hasn’t been saved.',
     confirmLabel: 'Discard',
     cancelLabel: 'Keep editing',
+    isDestructive: true,
   },
   datePlaceholder: 'MM/DD/YYYY',
   invalidDate: 'Enter a real date as MM/DD/YYYY.',

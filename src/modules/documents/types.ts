@@ -11,8 +11,12 @@ export const homeProgramSchema = z.object({
   timesPerWeek: z.int().min(1).max(MAX_TIMES_PER_WEEK),
   minutes: z.int().min(1).max(MAX_PRACTICE_MINUTES),
   clinicianName: z.string(),
+  caregiverNote: z.string(),
+  swallowingInstructions: z.string(),
   text: z.string(),
   createdAt: instantSchema,
 });
 
 export type HomeProgram = z.infer<typeof homeProgramSchema>;
+/** What the clinician enters to generate the text. */
+export type HomeProgramDetails = Omit<HomeProgram, 'id' | 'clientId' | 'text' | 'createdAt'>;

@@ -1,5 +1,5 @@
 import {createTaskQueue} from '@helpers/createTaskQueue';
-import {saveSessions, sessionTable} from '@modules/sessions';
+import {saveSessions} from '@modules/sessions';
 import type {AppThunk} from '@store/types';
 import {createSessionRecords} from '../helpers/createSessionRecords';
 import {EMPTY_DRAFT} from '../helpers/draftChanges';
@@ -51,18 +51,9 @@ export function changeDraft(
  * Resolves with the session ids. On a rejection the draft stays as it was.
  */
 export function finishSheet(): AppThunk<Promise<string[]>> {
-  return (dispatch, getState, {database}) =>
+  return (dispatch, getState) =>
     enqueueWrite(async () => {
       const records = createSessionRecords(selectDraft(getState()), Date.now());
-      for (const {session} of records) {
-        // The missed session can be deleted while the sheet is open.
-        if (
-          session.makeUpForSessionId &&
-          !(await sessionTable.find(database, session.makeUpForSessionId))
-        ) {
-          session.makeUpForSessionId = null;
-        }
-      }
       await dispatch(saveSessions(records, deleteDraft));
       dispatch(draftLoaded(EMPTY_DRAFT));
       return records.map(record => record.session.id);

@@ -1,6 +1,6 @@
 import type {Database} from '@database/types';
 import {getGoalLabel, type Goal} from '@modules/goals';
-import {calculateAccuracyPct, listGoalResults} from '@modules/sessions';
+import {calculateAccuracyPct, findLastCueLevel, listGoalResults} from '@modules/sessions';
 import type {AppThunk} from '@store/types';
 import {
   addTargets,
@@ -44,9 +44,7 @@ export async function createGoalTargets(
       memberId,
       goalId: goal.id,
       label: getGoalLabel(goal),
-      cueLevel:
-        results.filter(result => result.cueLevel !== null).at(-1)?.cueLevel ??
-        null,
+      cueLevel: findLastCueLevel(results),
       lastAccuracyPct: lastResult ? calculateAccuracyPct(lastResult) : null,
     };
   });

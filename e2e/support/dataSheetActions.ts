@@ -1,0 +1,15 @@
+import type {Page} from '@playwright/test';
+import {getButton, openTab, pressButton} from './actions';
+
+export async function startClientSession(page: Page, clientName: string) {
+  await openTab(page, 'Caseload');
+  await pressButton(page, `Start session, ${clientName}`);
+  await getButton(page, 'Finish').waitFor();
+}
+
+/** `pattern` has a `+` for each correct response and a `-` for each incorrect one. */
+export async function tallyResponses(page: Page, targetName: string, pattern: string) {
+  for (const mark of pattern) {
+    await pressButton(page, `${mark === '+' ? 'Correct' : 'Incorrect'}, ${targetName}`);
+  }
+}
