@@ -1,4 +1,12 @@
-import {chooseOption, getButton, getField, openApp, openTab, pressButton, setCondition} from '../support/actions';
+import {
+  chooseOption,
+  getButton,
+  getField,
+  openApp,
+  openTab,
+  pressButton,
+  setCondition,
+} from '../support/actions';
 import {captureScreen} from '../support/captureScreen';
 import {startClientSession, tallyResponses} from '../support/dataSheetActions';
 import {test} from '../support/test';
@@ -24,7 +32,9 @@ test('one client', async ({page}) => {
   await captureScreen(page, 'sheet-add-target');
   await pressButton(page, 'Close');
   await pressButton(page, 'Session notes');
-  await getField(page, 'Notes').fill('Self-corrected twice without the mirror.');
+  await getField(page, 'Notes').fill(
+    'Self-corrected twice without the mirror.',
+  );
   await captureScreen(page, 'sheet-notes');
   await pressButton(page, 'Done');
   await pressButton(page, 'Countdown');

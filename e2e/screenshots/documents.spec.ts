@@ -1,4 +1,10 @@
-import {chooseOption, getField, openApp, openTab, pressButton} from '../support/actions';
+import {
+  chooseOption,
+  getField,
+  openApp,
+  openTab,
+  pressButton,
+} from '../support/actions';
 import {captureScreen} from '../support/captureScreen';
 import {startClientSession, tallyResponses} from '../support/dataSheetActions';
 import {test} from '../support/test';

@@ -8,8 +8,15 @@ export async function startClientSession(page: Page, clientName: string) {
 }
 
 /** `pattern` has a `+` for each correct response and a `-` for each incorrect one. */
-export async function tallyResponses(page: Page, targetName: string, pattern: string) {
+export async function tallyResponses(
+  page: Page,
+  targetName: string,
+  pattern: string,
+) {
   for (const mark of pattern) {
-    await pressButton(page, `${mark === '+' ? 'Correct' : 'Incorrect'}, ${targetName}`);
+    await pressButton(
+      page,
+      `${mark === '+' ? 'Correct' : 'Incorrect'}, ${targetName}`,
+    );
   }
 }

@@ -11,13 +11,17 @@ export const homeProgramText = {
     `Practice ${formatFrequency(timesPerWeek)} for ${formatCount(minutes, 'minute')}${timesPerWeek === 1 ? '' : ' each time'}.`,
   encouragement: {
     child: 'Keep it playful, praise the effort, and stop while it’s still fun.',
-    adult: 'Pick a quiet time of day, and take a break if it gets tiring or frustrating.',
+    adult:
+      'Pick a quiet time of day, and take a break if it gets tiring or frustrating.',
   },
   goal: (text: string): string => `Goal: ${text}`,
   helpByCueLevel: {
-    independent: (name: string): string => `How to help: the aim is no hints, so wait and let ${name} try first.`,
-    minimal: (): string => 'How to help: wait a moment, then give one small hint if it’s needed.',
-    moderate: (): string => 'How to help: show how it’s done, then offer a hint on the next try.',
+    independent: (name: string): string =>
+      `How to help: the aim is no hints, so wait and let ${name} try first.`,
+    minimal: (): string =>
+      'How to help: wait a moment, then give one small hint if it’s needed.',
+    moderate: (): string =>
+      'How to help: show how it’s done, then offer a hint on the next try.',
     maximal: (): string => 'How to help: show each step and do it together.',
   },
   swallowingHeading: 'For swallowing, follow only these instructions:',
@@ -29,26 +33,32 @@ export const homeProgramStrings = {
   title: 'Home program',
   listTitle: 'Home programs',
   create: 'New home program',
-  summary: (timesPerWeek: number, minutes: number): string => `${timesPerWeek}× a week · ${minutes} min`,
+  summary: (timesPerWeek: number, minutes: number): string =>
+    `${timesPerWeek}× a week · ${minutes} min`,
   goalCount: (count: number): string => formatCount(count, 'goal'),
   emptyTitle: 'No home programs yet',
-  emptyMessage: 'Turn this client’s goals into practice that a family can follow.',
+  emptyMessage:
+    'Turn this client’s goals into practice that a family can follow.',
   noClientTitle: 'Who is it for?',
-  noClientMessage: 'Choose a client, and their goals become practice that a family can follow.',
+  noClientMessage:
+    'Choose a client, and their goals become practice that a family can follow.',
   noGoalsTitle: 'No active goals',
-  noGoalsMessage: (name: string): string => `A home program is built from goals. Add one for ${name} first.`,
+  noGoalsMessage: (name: string): string =>
+    `A home program is built from goals. Add one for ${name} first.`,
   addGoal: 'Add goal',
   goals: 'Goals to practice',
   goalsRequired: 'Choose at least one goal.',
   practice: 'Practice',
   timesPerWeek: 'Times per week',
   minutes: 'Minutes',
-  invalidRange: (maximum: number): string => `Enter a whole number from 1 to ${maximum}.`,
+  invalidRange: (maximum: number): string =>
+    `Enter a whole number from 1 to ${maximum}.`,
   clinicianName: 'Clinician name',
   clinicianRequired: 'Enter your name, so the family knows who to ask.',
   caregiverNote: 'Caregiver note',
   swallowingInstructions: 'Swallowing instructions',
-  swallowingHint: 'Only your own words are used. The app suggests no swallowing exercises or diet advice.',
+  swallowingHint:
+    'Only your own words are used. The app suggests no swallowing exercises or diet advice.',
   swallowingRequired: 'Write your instructions, or untick the swallowing goal.',
   preview: 'Preview',
   backToProgram: 'Back to program',
@@ -64,7 +74,8 @@ export const homeProgramStrings = {
   },
   replacePrompt: {
     title: 'Replace the program?',
-    message: 'New text replaces the program you have, including any edits you made to it.',
+    message:
+      'New text replaces the program you have, including any edits you made to it.',
     confirmLabel: 'Replace',
     cancelLabel: 'Keep my text',
     isDestructive: true,

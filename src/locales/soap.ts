@@ -11,7 +11,8 @@ export const soapText = {
   assessment: 'Assessment',
   plan: 'Plan',
 
-  presentation: (name: string, adjectives: string): string => `${name} was ${adjectives}.`,
+  presentation: (name: string, adjectives: string): string =>
+    `${name} was ${adjectives}.`,
   adjectives: {
     alert: 'alert',
     cooperative: 'cooperative',
@@ -21,26 +22,38 @@ export const soapText = {
     frustrated: 'frustrated at times',
   },
   reports: {
-    neededBreaks: (name: string): string => `${name} needed breaks to stay on task.`,
+    neededBreaks: (name: string): string =>
+      `${name} needed breaks to stay on task.`,
     noConcerns: (): string => 'No new concerns were reported.',
     practiced: (): string => 'Practice between sessions was reported.',
-    caregiverProgress: (): string => 'A caregiver reported progress outside of therapy.',
+    caregiverProgress: (): string =>
+      'A caregiver reported progress outside of therapy.',
   },
 
-  seen: (name: string, isGroup: boolean, minutes: number, isMakeUp: boolean): string =>
+  seen: (
+    name: string,
+    isGroup: boolean,
+    minutes: number,
+    isMakeUp: boolean,
+  ): string =>
     `${name} was seen ${isGroup ? 'in a group' : 'individually'}${
       minutes > 0 ? ` for ${formatCount(minutes, 'minute')}` : ''
     }${isMakeUp ? ' to make up a missed session' : ''}.`,
   missed: {
-    client_absent: (name: string): string => `${name} was absent, and no treatment was provided.`,
-    clinician_absent: (): string => 'The clinician was absent, and no treatment was provided.',
-    refused: (name: string): string => `${name} declined the session, and no treatment was provided.`,
-    cancelled: (): string => 'The session was canceled, and no treatment was provided.',
+    client_absent: (name: string): string =>
+      `${name} was absent, and no treatment was provided.`,
+    clinician_absent: (): string =>
+      'The clinician was absent, and no treatment was provided.',
+    refused: (name: string): string =>
+      `${name} declined the session, and no treatment was provided.`,
+    cancelled: (): string =>
+      'The session was canceled, and no treatment was provided.',
   },
   result: (pct: number, correct: number, trialCount: number): string =>
     `${pct}% accuracy (${correct} of ${formatCount(trialCount, 'trial')})`,
   laterResult: ', then ',
-  areaMinutes: (area: string, minutes: number): string => `${formatCount(minutes, 'minute')} for ${area.toLowerCase()}`,
+  areaMinutes: (area: string, minutes: number): string =>
+    `${formatCount(minutes, 'minute')} for ${area.toLowerCase()}`,
   treatmentTime: (areas: string): string => `Treatment time: ${areas}.`,
 
   statements: {
@@ -48,11 +61,17 @@ export const soapText = {
     steady: (name: string): string => `${name} is maintaining performance.`,
     mixed: (): string => 'Results were mixed.',
     lower: (): string => 'Performance was lower than in the previous session.',
-    criterionMet: (name: string): string => `${name} met the mastery criterion for the work in this session.`,
-    baseline: (): string => 'This session provides the first data for comparison.',
+    criterionMet: (name: string): string =>
+      `${name} met the mastery criterion for the work in this session.`,
+    baseline: (): string =>
+      'This session provides the first data for comparison.',
   },
-  change: (label: string, previous: string, date: string, current: string): string =>
-    `${label}: ${current}, compared with ${previous} on ${date}.`,
+  change: (
+    label: string,
+    previous: string,
+    date: string,
+    current: string,
+  ): string => `${label}: ${current}, compared with ${previous} on ${date}.`,
   criterionReached: (pct: number, sessionCount: number): string =>
     sessionCount === 1
       ? `This meets the ${pct}% target.`
@@ -115,7 +134,8 @@ export const soapStrings = {
   addName: 'Add name',
   replacePrompt: {
     title: 'Replace the note?',
-    message: 'A new note replaces the one you have, including any edits you made to its text.',
+    message:
+      'A new note replaces the one you have, including any edits you made to its text.',
     confirmLabel: 'Replace',
     cancelLabel: 'Keep my note',
     isDestructive: true,

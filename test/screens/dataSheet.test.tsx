@@ -1,8 +1,21 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {sessionTable, trialTargetTable} from '@modules/sessions';
-import {buildClient, buildGoal, buildSessionRecord, NOW} from '../support/factories';
+import {
+  buildClient,
+  buildGoal,
+  buildSessionRecord,
+  NOW,
+} from '../support/factories';
 import {openTestStore} from '../support/openTestStore';
-import {advanceTime, chooseOption, openTab, pressButton, relaunchApp, renderApp, typeText} from '../support/renderApp';
+import {
+  advanceTime,
+  chooseOption,
+  openTab,
+  pressButton,
+  relaunchApp,
+  renderApp,
+  typeText,
+} from '../support/renderApp';
 
 const MINUTE_MS = 60_000;
 const maya = buildClient();
@@ -11,7 +24,11 @@ const goalA = buildGoal(maya, {shortLabel: 'A'});
 const goalB = buildGoal(maya, {shortLabel: 'B', sortIndex: 1});
 
 async function startMayaSession(setup = {}) {
-  const device = await renderApp({clients: [maya, eli], goals: [goalA, goalB], ...setup});
+  const device = await renderApp({
+    clients: [maya, eli],
+    goals: [goalA, goalB],
+    ...setup,
+  });
   await openTab('Caseload');
   await pressButton('Start session, Maya Reyes');
   return device;
@@ -33,7 +50,10 @@ async function writeNote(text: string) {
 
 async function readStoredRows(device) {
   const {database} = await openTestStore({device});
-  return {sessions: await sessionTable.select(database), targets: await trialTargetTable.select(database)};
+  return {
+    sessions: await sessionTable.select(database),
+    targets: await trialTargetTable.select(database),
+  };
 }
 
 it('acceptance check 3: 8 correct and 2 incorrect give a session, 80% and a chart point', async () => {
@@ -46,7 +66,9 @@ it('acceptance check 3: 8 correct and 2 incorrect give a session, 80% and a char
   await tally('Incorrect, A', 2);
   await pressButton('Finish');
 
-  expect(await screen.findByRole('heading', {name: 'Session summary'})).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('heading', {name: 'Session summary'}),
+  ).toBeOnTheScreen();
   await pressButton('Back');
   expect(await screen.findByText('80%')).toBeOnTheScreen();
   await openTab('Progress');
@@ -84,7 +106,9 @@ describe('after the app is killed at 4:00 and reopened at 6:00', () => {
 
     await pressButton('Finish');
 
-    expect((await readStoredRows(device)).sessions).toMatchObject([{notes: 'Mirror helped.'}]);
+    expect((await readStoredRows(device)).sessions).toMatchObject([
+      {notes: 'Mirror helped.'},
+    ]);
   });
 });
 
@@ -128,15 +152,25 @@ describe('starting a session while a sheet is open', () => {
 
     await pressButton('Finish it and start the new one');
 
-    expect(screen.getByRole('heading', {name: 'Eli Lindqvist'})).toBeOnTheScreen();
-    expect((await readStoredRows(device)).targets).toMatchObject([{correct: 5}]);
+    expect(
+      screen.getByRole('heading', {name: 'Eli Lindqvist'}),
+    ).toBeOnTheScreen();
+    expect((await readStoredRows(device)).targets).toMatchObject([
+      {correct: 5},
+    ]);
   });
 });
 
 it('saves each rapid tap, and one session for a double tap on Finish', async () => {
   const device = await startMayaSession();
 
-  for (const name of ['Correct, A', 'Correct, A', 'Incorrect, B', 'Finish', 'Finish']) {
+  for (const name of [
+    'Correct, A',
+    'Correct, A',
+    'Incorrect, B',
+    'Finish',
+    'Finish',
+  ]) {
     fireEvent.press(screen.getByRole('button', {name}));
   }
   await advanceTime();
@@ -180,7 +214,9 @@ it('says that a write failed and keeps the tallies on screen', async () => {
 
   await tally('Correct, A', 3);
 
-  expect(screen.getByText('Your latest taps aren’t saved yet')).toBeOnTheScreen();
+  expect(
+    screen.getByText('Your latest taps aren’t saved yet'),
+  ).toBeOnTheScreen();
   expect(screen.getByText('3 of 3')).toBeOnTheScreen();
 });
 
@@ -196,15 +232,21 @@ it('stays on the sheet when Finish fails', async () => {
 });
 
 it('shows the last result, cue level and note', async () => {
-  const lastSession = buildSessionRecord(maya, [{goalId: goalA.id, correct: 7, incorrect: 3, cueLevel: 'moderate'}], {
-    date: NOW - MINUTE_MS,
-    notes: 'Fade the visual cue.',
-  });
+  const lastSession = buildSessionRecord(
+    maya,
+    [{goalId: goalA.id, correct: 7, incorrect: 3, cueLevel: 'moderate'}],
+    {
+      date: NOW - MINUTE_MS,
+      notes: 'Fade the visual cue.',
+    },
+  );
 
   await startMayaSession({sessionRecords: [lastSession]});
 
   expect(screen.getByText('Last 70% · Target 80%')).toBeOnTheScreen();
-  expect(screen.getByRole('button', {name: 'Cue level, A, Moderate cues'})).toBeOnTheScreen();
+  expect(
+    screen.getByRole('button', {name: 'Cue level, A, Moderate cues'}),
+  ).toBeOnTheScreen();
   expect(screen.getByText('Fade the visual cue.')).toBeOnTheScreen();
 });
 
@@ -242,7 +284,9 @@ it('adds a free-text target', async () => {
   await typeText('Target', '/l/ in words');
   await pressButton('Add');
 
-  expect(screen.getByRole('button', {name: 'Correct, /l/ in words'})).toBeOnTheScreen();
+  expect(
+    screen.getByRole('button', {name: 'Correct, /l/ in words'}),
+  ).toBeOnTheScreen();
 });
 
 it('asks before saving a session of more than three hours', async () => {
@@ -251,7 +295,9 @@ it('asks before saving a session of more than three hours', async () => {
 
   await pressButton('Finish');
 
-  expect(screen.getByRole('heading', {name: 'Longer than three hours'})).toBeOnTheScreen();
+  expect(
+    screen.getByRole('heading', {name: 'Longer than three hours'}),
+  ).toBeOnTheScreen();
 });
 
 it('keeps the screen awake only while the sheet is shown', async () => {

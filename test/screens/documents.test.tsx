@@ -3,12 +3,25 @@ import {DEFAULT_SETTINGS, storedSettings} from '@modules/settings';
 import {sessionTable} from '@modules/sessions';
 import {buildClient, buildGoal} from '../support/factories';
 import {openTestStore} from '../support/openTestStore';
-import {chooseOption, openTab, pressButton, relaunchApp, renderApp, toggleCheckbox, typeText} from '../support/renderApp';
+import {
+  chooseOption,
+  openTab,
+  pressButton,
+  relaunchApp,
+  renderApp,
+  toggleCheckbox,
+  typeText,
+} from '../support/renderApp';
 
 const maya = buildClient({dob: '2021-09-02'});
 const goals = [
   buildGoal(maya),
-  buildGoal(maya, {domain: 'language', shortLabel: 'Wh- questions', text: 'Maya will answer who questions.', sortIndex: 1}),
+  buildGoal(maya, {
+    domain: 'language',
+    shortLabel: 'Wh- questions',
+    text: 'Maya will answer who questions.',
+    sortIndex: 1,
+  }),
 ];
 
 function renderCaseload() {
@@ -16,7 +29,11 @@ function renderCaseload() {
     clients: [maya],
     goals,
     seed: transaction =>
-      storedSettings.write(transaction, {...DEFAULT_SETTINGS, clinicianName: 'Dana Whitfield', clinicianCredentials: 'CCC-SLP'}),
+      storedSettings.write(transaction, {
+        ...DEFAULT_SETTINGS,
+        clinicianName: 'Dana Whitfield',
+        clinicianCredentials: 'CCC-SLP',
+      }),
   });
 }
 
@@ -38,7 +55,9 @@ describe('SOAP note', () => {
     await pressButton('Copy');
 
     expect(services.clipboard.copyText).toHaveBeenCalledWith(
-      expect.stringMatching(/Initial \/r\/: 100% accuracy[^]*Dana Whitfield, CCC-SLP$/),
+      expect.stringMatching(
+        /Initial \/r\/: 100% accuracy[^]*Dana Whitfield, CCC-SLP$/,
+      ),
     );
   });
 
@@ -48,7 +67,9 @@ describe('SOAP note', () => {
     await typeText('Note', 'My own words.');
 
     const {database} = await openTestStore({device});
-    expect(await sessionTable.select(database)).toMatchObject([{soapText: 'My own words.'}]);
+    expect(await sessionTable.select(database)).toMatchObject([
+      {soapText: 'My own words.'},
+    ]);
   });
 
   it('keeps an edit when regenerating is declined', async () => {
@@ -70,7 +91,9 @@ describe('SOAP note', () => {
     await chooseOption('Discharge');
     await pressButton('Generate note');
 
-    expect(screen.getByLabelText('Note')).toHaveDisplayValue(/Discharge from speech-language therapy/);
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue(
+      /Discharge from speech-language therapy/,
+    );
   });
 
   it('asks before dropping a standalone note that was not copied', async () => {
@@ -82,7 +105,9 @@ describe('SOAP note', () => {
 
     await pressButton('Back');
 
-    expect(screen.getByRole('heading', {name: 'Discard your changes?'})).toBeOnTheScreen();
+    expect(
+      screen.getByRole('heading', {name: 'Discard your changes?'}),
+    ).toBeOnTheScreen();
   });
 });
 
@@ -105,7 +130,13 @@ describe('home program', () => {
     await pressButton('Share');
 
     const [sharedText] = services.share.shareText.mock.lastCall;
-    for (const expectedText of [goals[0].text, goals[1].text, '3 times a week', '10 minutes', 'Dana Whitfield']) {
+    for (const expectedText of [
+      goals[0].text,
+      goals[1].text,
+      '3 times a week',
+      '10 minutes',
+      'Dana Whitfield',
+    ]) {
       expect(sharedText).toContain(expectedText);
     }
   });
@@ -121,6 +152,8 @@ describe('home program', () => {
     await pressButton('Home programs');
     await pressButton(/Jan 11, 2027/);
 
-    expect(await screen.findByLabelText('Program text')).toHaveDisplayValue('Practice in the car.');
+    expect(await screen.findByLabelText('Program text')).toHaveDisplayValue(
+      'Practice in the car.',
+    );
   });
 });

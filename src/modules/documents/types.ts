@@ -19,4 +19,7 @@ export const homeProgramSchema = z.object({
 
 export type HomeProgram = z.infer<typeof homeProgramSchema>;
 /** What the clinician enters to generate the text. */
-export type HomeProgramDetails = Omit<HomeProgram, 'id' | 'clientId' | 'text' | 'createdAt'>;
+export type HomeProgramDetails = Omit<
+  HomeProgram,
+  'id' | 'clientId' | 'text' | 'createdAt'
+>;

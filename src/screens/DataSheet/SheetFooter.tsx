@@ -7,7 +7,12 @@ import {Row} from '@components/Row';
 import {useAppSelector} from '@hooks/useStore';
 import {dataSheetStrings as strings} from '@locales/dataSheet';
 import {AddButton, NotesButton, SaveFailureBanner} from '@modules/dataSheet';
-import {CountdownCard, LongPauseNotice, selectIsCountdownActive, type Stopwatch} from '@modules/timers';
+import {
+  CountdownCard,
+  LongPauseNotice,
+  selectIsCountdownActive,
+  type Stopwatch,
+} from '@modules/timers';
 
 interface SheetFooterProps {
   stopwatch: Stopwatch;
@@ -18,14 +23,22 @@ interface SheetFooterProps {
 }
 
 /** Notices and the countdown appear here, below the cards, so that no tally button moves. */
-export function SheetFooter({stopwatch, onToggleStopwatch, onCorrectTime, onDiscard, onFinish}: SheetFooterProps): ReactNode {
+export function SheetFooter({
+  stopwatch,
+  onToggleStopwatch,
+  onCorrectTime,
+  onDiscard,
+  onFinish,
+}: SheetFooterProps): ReactNode {
   const isCountdownActive = useAppSelector(selectIsCountdownActive);
   const [isCountdownRequested, setIsCountdownRequested] = useState(false);
   return (
     <>
       <SaveFailureBanner />
       <LongPauseNotice stopwatch={stopwatch} onResume={onToggleStopwatch} />
-      {(isCountdownActive || isCountdownRequested) && <CountdownCard onClose={() => setIsCountdownRequested(false)} />}
+      {(isCountdownActive || isCountdownRequested) && (
+        <CountdownCard onClose={() => setIsCountdownRequested(false)} />
+      )}
       <Row gap="xs">
         <AddButton />
         <NotesButton />
@@ -39,11 +52,24 @@ export function SheetFooter({stopwatch, onToggleStopwatch, onCorrectTime, onDisc
           title={strings.sheetMenu}
           label={strings.sheetMenu}
           actions={[
-            {label: strings.correctTime, icon: 'clock-edit-outline', onPress: onCorrectTime},
-            {label: strings.discard, icon: 'trash-can-outline', isDestructive: true, onPress: onDiscard},
+            {
+              label: strings.correctTime,
+              icon: 'clock-edit-outline',
+              onPress: onCorrectTime,
+            },
+            {
+              label: strings.discard,
+              icon: 'trash-can-outline',
+              isDestructive: true,
+              onPress: onDiscard,
+            },
           ]}
         />
-        <Button label={strings.finish} onPress={onFinish} style={styles.finishButton} />
+        <Button
+          label={strings.finish}
+          onPress={onFinish}
+          style={styles.finishButton}
+        />
       </Row>
     </>
   );

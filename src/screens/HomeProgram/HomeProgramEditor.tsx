@@ -7,7 +7,10 @@ import {useAsyncAction} from '@hooks/useAsyncAction';
 import {useDiscardPrompt} from '@hooks/useDiscardPrompt';
 import {useFormSubmit} from '@hooks/useFormSubmit';
 import {commonStrings} from '@locales/common';
-import {homeProgramStrings as strings, homeProgramText} from '@locales/homeProgram';
+import {
+  homeProgramStrings as strings,
+  homeProgramText,
+} from '@locales/homeProgram';
 import {ClientField, formatClientName, type Client} from '@modules/clients';
 import {
   CopyShareButtons,
@@ -28,11 +31,20 @@ interface HomeProgramEditorProps {
   onChangeClient: (clientId: string) => void;
 }
 
-export function HomeProgramEditor({client, goals, program, onChangeClient}: HomeProgramEditorProps): ReactNode {
+export function HomeProgramEditor({
+  client,
+  goals,
+  program,
+  onChangeClient,
+}: HomeProgramEditorProps): ReactNode {
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
   const form = useHomeProgramForm(goals, program);
-  const {document, generateProgram, deleteProgram} = useHomeProgramDocument(client, goals, program);
+  const {document, generateProgram, deleteProgram} = useHomeProgramDocument(
+    client,
+    goals,
+    program,
+  );
   const {isDirty} = form.formState;
   const allowClosing = useDiscardPrompt(isDirty || document.hasSaveFailed);
 
@@ -56,20 +68,40 @@ export function HomeProgramEditor({client, goals, program, onChangeClient}: Home
   }
 
   const hasText = document.text !== null;
-  const screenProps = {title: strings.title, subtitle: hasText ? formatClientName(client) : undefined, layout: 'form' as const};
+  const screenProps = {
+    title: strings.title,
+    subtitle: hasText ? formatClientName(client) : undefined,
+    layout: 'form' as const,
+  };
 
   if (document.isShown) {
     return (
       <Screen
         key="program"
         {...screenProps}
-        actions={<IconButton icon="trash-can-outline" label={strings.deleteProgram} onPress={deleteAction.run} />}
-        footer={<CopyShareButtons text={document.text ?? ''} title={homeProgramText.title(client.firstName)} mainAction="share" />}>
+        actions={
+          <IconButton
+            icon="trash-can-outline"
+            label={strings.deleteProgram}
+            onPress={deleteAction.run}
+          />
+        }
+        footer={
+          <CopyShareButtons
+            text={document.text ?? ''}
+            title={homeProgramText.title(client.firstName)}
+            mainAction="share"
+          />
+        }>
         <DocumentEditor
           document={document}
           label={strings.programField}
           editFormLabel={strings.editDetails}
-          storageBadge={{label: strings.savedToClient, tone: 'success', icon: 'check'}}
+          storageBadge={{
+            label: strings.savedToClient,
+            tone: 'success',
+            icon: 'check',
+          }}
         />
       </Screen>
     );
@@ -78,7 +110,14 @@ export function HomeProgramEditor({client, goals, program, onChangeClient}: Home
   return (
     <Screen
       {...screenProps}
-      footer={<GenerateButtons document={document} generateLabel={strings.preview} returnLabel={strings.backToProgram} onGenerate={previewProgram} />}>
+      footer={
+        <GenerateButtons
+          document={document}
+          generateLabel={strings.preview}
+          returnLabel={strings.backToProgram}
+          onGenerate={previewProgram}
+        />
+      }>
       {!hasText && <ClientField clientId={client.id} onChange={changeClient} />}
       <HomeProgramFields form={form} goals={goals} />
     </Screen>

@@ -14,7 +14,10 @@ import {formatClientName, useClient} from '@modules/clients';
 import {useHomePrograms} from '@modules/documents';
 import type {StackScreenProps} from '@navigation/types';
 
-export function HomeProgramsScreen({navigation, route}: StackScreenProps<'HomePrograms'>): ReactNode {
+export function HomeProgramsScreen({
+  navigation,
+  route,
+}: StackScreenProps<'HomePrograms'>): ReactNode {
   const {clientId} = route.params;
   const client = useClient(clientId);
   const query = useHomePrograms(clientId);
@@ -22,24 +25,41 @@ export function HomeProgramsScreen({navigation, route}: StackScreenProps<'HomePr
     <Screen
       title={strings.listTitle}
       subtitle={client && formatClientName(client)}
-      footer={<Button label={strings.create} icon="plus" onPress={() => navigation.navigate('HomeProgram', {clientId})} />}>
+      footer={
+        <Button
+          label={strings.create}
+          icon="plus"
+          onPress={() => navigation.navigate('HomeProgram', {clientId})}
+        />
+      }>
       <QueryView query={query}>
         {programs =>
           programs.length === 0 ? (
-            <EmptyState icon="home-heart" title={strings.emptyTitle} message={strings.emptyMessage} />
+            <EmptyState
+              icon="home-heart"
+              title={strings.emptyTitle}
+              message={strings.emptyMessage}
+            />
           ) : (
             <Panel isList>
               <RowList>
-                {programs.map(({id, createdAt, goalIds, timesPerWeek, minutes}) => (
-                  <ListRow
-                    key={id}
-                    title={formatFullDate(createdAt)}
-                    subtitle={joinDetails([strings.goalCount(goalIds.length), strings.summary(timesPerWeek, minutes)])}
-                    leading={<IconTile icon="home-heart" />}
-                    hasChevron
-                    onPress={() => navigation.navigate('HomeProgram', {homeProgramId: id})}
-                  />
-                ))}
+                {programs.map(
+                  ({id, createdAt, goalIds, timesPerWeek, minutes}) => (
+                    <ListRow
+                      key={id}
+                      title={formatFullDate(createdAt)}
+                      subtitle={joinDetails([
+                        strings.goalCount(goalIds.length),
+                        strings.summary(timesPerWeek, minutes),
+                      ])}
+                      leading={<IconTile icon="home-heart" />}
+                      hasChevron
+                      onPress={() =>
+                        navigation.navigate('HomeProgram', {homeProgramId: id})
+                      }
+                    />
+                  ),
+                )}
               </RowList>
             </Panel>
           )

@@ -1,7 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactNode} from 'react';
 import {Banner} from '@components/Banner';
-import {useConfirmation, useSnackbar} from '@components/feedback/FeedbackContext';
+import {
+  useConfirmation,
+  useSnackbar,
+} from '@components/feedback/FeedbackContext';
 import {FormDateField} from '@components/fields/FormDateField';
 import {Panel} from '@components/Panel';
 import {Screen} from '@components/screen/Screen';
@@ -35,7 +38,11 @@ interface SoapNoteEditorProps {
   onChangeSource: (params: {clientId: string} | {sessionId: string}) => void;
 }
 
-export function SoapNoteEditor({source, clientId, onChangeSource}: SoapNoteEditorProps): ReactNode {
+export function SoapNoteEditor({
+  source,
+  clientId,
+  onChangeSource,
+}: SoapNoteEditorProps): ReactNode {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const showSnackbar = useSnackbar();
@@ -51,7 +58,9 @@ export function SoapNoteEditor({source, clientId, onChangeSource}: SoapNoteEdito
     saveText: async text => session && dispatch(saveSoapText(session.id, text)),
   });
 
-  const isTextAtRisk = session ? note.hasSaveFailed : note.text !== exportedText;
+  const isTextAtRisk = session
+    ? note.hasSaveFailed
+    : note.text !== exportedText;
   const hasUnsavedEdits = form.formState.isDirty || isTextAtRisk;
   useDiscardPrompt(hasUnsavedEdits);
 
@@ -66,14 +75,22 @@ export function SoapNoteEditor({source, clientId, onChangeSource}: SoapNoteEdito
   });
 
   async function chooseSession(sessionId: string): Promise<void> {
-    if (!hasUnsavedEdits || (await requestConfirmation(commonStrings.discardPrompt))) {
+    if (
+      !hasUnsavedEdits ||
+      (await requestConfirmation(commonStrings.discardPrompt))
+    ) {
       onChangeSource({sessionId});
     }
   }
 
   const screenProps = {
     title: strings.title,
-    subtitle: session && joinDetails([client && formatClientName(client), formatFullDate(session.date)]),
+    subtitle:
+      session &&
+      joinDetails([
+        client && formatClientName(client),
+        formatFullDate(session.date),
+      ]),
     layout: 'form' as const,
   };
 
@@ -83,13 +100,22 @@ export function SoapNoteEditor({source, clientId, onChangeSource}: SoapNoteEdito
         key="note"
         {...screenProps}
         footer={
-          <CopyShareButtons text={note.text ?? ''} title={strings.title} mainAction="copy" onExport={() => setExportedText(note.text)} />
+          <CopyShareButtons
+            text={note.text ?? ''}
+            title={strings.title}
+            mainAction="copy"
+            onExport={() => setExportedText(note.text)}
+          />
         }>
         <DocumentEditor
           document={note}
           label={strings.noteField}
           editFormLabel={strings.editSections}
-          storageBadge={session ? {label: strings.savedToSession, tone: 'success', icon: 'check'} : {label: strings.notStored, tone: 'warning'}}
+          storageBadge={
+            session
+              ? {label: strings.savedToSession, tone: 'success', icon: 'check'}
+              : {label: strings.notStored, tone: 'warning'}
+          }
         />
       </Screen>
     );
@@ -98,20 +124,41 @@ export function SoapNoteEditor({source, clientId, onChangeSource}: SoapNoteEdito
   return (
     <Screen
       {...screenProps}
-      footer={<GenerateButtons document={note} generateLabel={strings.generate} returnLabel={strings.backToNote} onGenerate={generateNote} />}>
+      footer={
+        <GenerateButtons
+          document={note}
+          generateLabel={strings.generate}
+          returnLabel={strings.backToNote}
+          onGenerate={generateNote}
+        />
+      }>
       {signature === '' && (
         <Banner
           icon="draw-pen"
           title={strings.unsignedTitle}
           message={strings.unsignedMessage}
-          action={{label: strings.addName, onPress: () => navigation.navigate('Settings')}}
+          action={{
+            label: strings.addName,
+            onPress: () => navigation.navigate('Settings'),
+          }}
         />
       )}
       {!session && (
         <Panel>
-          <ClientField clientId={clientId} onChange={({id}) => onChangeSource({clientId: id})} />
-          {client && <SessionField clientId={client.id} onChange={chooseSession} />}
-          <FormDateField control={form.control} name="date" label={strings.date} hint={strings.noSessionHint} isPastOnly />
+          <ClientField
+            clientId={clientId}
+            onChange={({id}) => onChangeSource({clientId: id})}
+          />
+          {client && (
+            <SessionField clientId={client.id} onChange={chooseSession} />
+          )}
+          <FormDateField
+            control={form.control}
+            name="date"
+            label={strings.date}
+            hint={strings.noSessionHint}
+            isPastOnly
+          />
         </Panel>
       )}
       <SoapSections form={form} hasSession={session !== undefined} />

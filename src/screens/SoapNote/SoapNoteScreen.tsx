@@ -6,7 +6,10 @@ import {useSoapSource} from '@modules/documents';
 import type {StackScreenProps} from '@navigation/types';
 import {SoapNoteEditor} from './SoapNoteEditor';
 
-export function SoapNoteScreen({navigation, route}: StackScreenProps<'SoapNote'>): ReactNode {
+export function SoapNoteScreen({
+  navigation,
+  route,
+}: StackScreenProps<'SoapNote'>): ReactNode {
   const query = useSoapSource(route.params?.sessionId);
   if (query.status !== 'ready') {
     return (
@@ -18,7 +21,9 @@ export function SoapNoteScreen({navigation, route}: StackScreenProps<'SoapNote'>
   return (
     <SoapNoteEditor
       source={query.data}
-      clientId={query.data ? query.data.record.session.clientId : route.params?.clientId}
+      clientId={
+        query.data ? query.data.record.session.clientId : route.params?.clientId
+      }
       onChangeSource={params => navigation.setParams(params)}
     />
   );

@@ -17,13 +17,24 @@ import {
   setTargetCounts,
   undoResponse,
 } from '@modules/dataSheet';
-import {deleteSessions, findSessionRecord, sessionTable} from '@modules/sessions';
+import {
+  deleteSessions,
+  findSessionRecord,
+  sessionTable,
+} from '@modules/sessions';
 import {pauseStopwatch} from '@modules/timers';
 import {deleteClient} from '@store/deleteClient';
-import {buildClient, buildGoal, buildSessionRecord, NOW} from '../../support/factories';
+import {
+  buildClient,
+  buildGoal,
+  buildSessionRecord,
+  NOW,
+} from '../../support/factories';
 import {openTestStore} from '../../support/openTestStore';
 
-const [maya, eli, zoe] = ['Maya', 'Eli', 'Zoë'].map(firstName => buildClient({firstName}));
+const [maya, eli, zoe] = ['Maya', 'Eli', 'Zoë'].map(firstName =>
+  buildClient({firstName}),
+);
 const goals = [maya, eli, zoe].map(client => buildGoal(client));
 
 function setMinute(minute: number) {
@@ -31,17 +42,31 @@ function setMinute(minute: number) {
 }
 
 async function openTestSheet(clients, {request = {}, ...setup} = {}) {
-  const context = await openTestStore({clients: [maya, eli, zoe], goals, ...setup});
+  const context = await openTestStore({
+    clients: [maya, eli, zoe],
+    goals,
+    ...setup,
+  });
   const {dispatch, getState} = context.store;
-  await dispatch(openSheet({clientIds: clients.map(client => client.id), ...request}));
+  await dispatch(
+    openSheet({clientIds: clients.map(client => client.id), ...request}),
+  );
   const getDraft = () => selectDraft(getState());
   return {
     ...context,
     ...getDraft(),
     dispatch,
     getDraft,
-    readStoredDraft: async () => selectDraft((await openTestStore({device: context.device})).store.getState()),
-    finish: async () => Promise.all((await dispatch(finishSheet())).map(id => findSessionRecord(context.database, id))),
+    readStoredDraft: async () =>
+      selectDraft(
+        (await openTestStore({device: context.device})).store.getState(),
+      ),
+    finish: async () =>
+      Promise.all(
+        (await dispatch(finishSheet())).map(id =>
+          findSessionRecord(context.database, id),
+        ),
+      ),
   };
 }
 
@@ -59,11 +84,16 @@ describe('a group', () => {
 
     const records = await finish();
 
-    expect(records.map(({session}) => session.durationSec / 60)).toEqual([30, 18, 20]);
+    expect(records.map(({session}) => session.durationSec / 60)).toEqual([
+      30, 18, 20,
+    ]);
   });
 
   it('leaves out the time between leaving and rejoining', async () => {
-    const {dispatch, members, getDraft, finish} = await openTestSheet([maya, eli]);
+    const {dispatch, members, getDraft, finish} = await openTestSheet([
+      maya,
+      eli,
+    ]);
     setMinute(5);
     await dispatch(leaveSheet(members[1].id));
     setMinute(12);
@@ -74,14 +104,20 @@ describe('a group', () => {
   });
 
   it('keeps the tallies of the others when members join and are removed', async () => {
-    const {dispatch, members, targets, finish} = await openTestSheet([maya, eli]);
+    const {dispatch, members, targets, finish} = await openTestSheet([
+      maya,
+      eli,
+    ]);
     await dispatch(recordResponse(targets[0].id, 'correct'));
     await dispatch(recordResponse(targets[1].id, 'incorrect'));
 
     await dispatch(addClientToSheet(zoe.id));
     await dispatch(removeMember(members[1].id));
 
-    expect((await finish()).map(record => record.targets)).toMatchObject([[{correct: 1, incorrect: 0}], []]);
+    expect((await finish()).map(record => record.targets)).toMatchObject([
+      [{correct: 1, incorrect: 0}],
+      [],
+    ]);
   });
 
   it('saves each member with their own note and one group id', async () => {
@@ -95,12 +131,17 @@ describe('a group', () => {
   });
 
   it('logs a missed session for a member who is marked absent', async () => {
-    const {dispatch, members, database, finish} = await openTestSheet([maya, eli]);
+    const {dispatch, members, database, finish} = await openTestSheet([
+      maya,
+      eli,
+    ]);
 
     await dispatch(markMemberAbsent(members[1]));
     await finish();
 
-    expect(await sessionTable.select(database, 'ORDER BY attendanceStatus')).toMatchObject([
+    expect(
+      await sessionTable.select(database, 'ORDER BY attendanceStatus'),
+    ).toMatchObject([
       {clientId: maya.id, attendanceStatus: 'attended', groupSessionId: null},
       {clientId: eli.id, attendanceStatus: 'client_absent'},
     ]);
@@ -127,7 +168,9 @@ describe('cue levels', () => {
 
     await dispatch(setCueLevel(targets[0].id, 'minimal'));
 
-    expect((await finish())[0].targets).toMatchObject([{cueLevel: 'minimal', correct: 1}]);
+    expect((await finish())[0].targets).toMatchObject([
+      {cueLevel: 'minimal', correct: 1},
+    ]);
   });
 });
 
@@ -135,19 +178,26 @@ describe('finishSheet', () => {
   it('does not count paused time', async () => {
     const {dispatch, sheet, finish} = await openTestSheet([maya]);
     setMinute(12);
-    await dispatch(setSheetStopwatch(pauseStopwatch(sheet.stopwatch, Date.now())));
+    await dispatch(
+      setSheetStopwatch(pauseStopwatch(sheet.stopwatch, Date.now())),
+    );
     setMinute(40);
 
     expect((await finish())[0].session.durationSec).toBe(12 * 60);
   });
 
   it('moves only a goal with trials to in_progress', async () => {
-    const {dispatch, targets, database, finish} = await openTestSheet([maya, eli]);
+    const {dispatch, targets, database, finish} = await openTestSheet([
+      maya,
+      eli,
+    ]);
     await dispatch(recordResponse(targets[0].id, 'incorrect'));
 
     await finish();
 
-    expect(await goalTable.select(database, "WHERE status = 'in_progress'")).toMatchObject([{clientId: maya.id}]);
+    expect(
+      await goalTable.select(database, "WHERE status = 'in_progress'"),
+    ).toMatchObject([{clientId: maya.id}]);
   });
 
   it('saves a blank sheet without a client', async () => {
@@ -157,7 +207,9 @@ describe('finishSheet', () => {
   });
 
   it('saves a make-up whose missed session was deleted meanwhile', async () => {
-    const missed = buildSessionRecord(maya, [], {attendanceStatus: 'client_absent'});
+    const missed = buildSessionRecord(maya, [], {
+      attendanceStatus: 'client_absent',
+    });
     const {dispatch, finish} = await openTestSheet([maya], {
       sessionRecords: [missed],
       request: {makeUpForSessionId: missed.session.id},
@@ -165,7 +217,9 @@ describe('finishSheet', () => {
 
     await dispatch(deleteSessions([missed.session.id]));
 
-    expect(await finish()).toMatchObject([{session: {makeUpForSessionId: null}}]);
+    expect(await finish()).toMatchObject([
+      {session: {makeUpForSessionId: null}},
+    ]);
   });
 
   it('keeps the trials of a goal that was deleted meanwhile', async () => {
@@ -174,7 +228,9 @@ describe('finishSheet', () => {
 
     await dispatch(deleteGoal(goals[0].id));
 
-    expect((await finish())[0].targets).toMatchObject([{goalId: null, label: 'Initial /r/', correct: 1}]);
+    expect((await finish())[0].targets).toMatchObject([
+      {goalId: null, label: 'Initial /r/', correct: 1},
+    ]);
   });
 });
 
@@ -197,16 +253,24 @@ it('removes a deleted client from the stored group', async () => {
 
   await dispatch(deleteClient(maya.id));
 
-  expect(await readStoredDraft()).toMatchObject({members: [{clientId: eli.id}], responses: []});
+  expect(await readStoredDraft()).toMatchObject({
+    members: [{clientId: eli.id}],
+    responses: [],
+  });
 });
 
 it('closes the sheet when its only client is deleted', async () => {
-  const {dispatch, targets, getDraft, readStoredDraft} = await openTestSheet([maya]);
+  const {dispatch, targets, getDraft, readStoredDraft} = await openTestSheet([
+    maya,
+  ]);
   await dispatch(recordResponse(targets[0].id, 'correct'));
 
   await dispatch(deleteClient(maya.id));
 
-  expect([getDraft().sheet, (await readStoredDraft()).sheet]).toEqual([null, null]);
+  expect([getDraft().sheet, (await readStoredDraft()).sheet]).toEqual([
+    null,
+    null,
+  ]);
 });
 
 it('stores what the screen shows after any sequence of changes and failed writes', async () => {
@@ -226,20 +290,24 @@ it('stores what the screen shows after any sequence of changes and failed writes
   });
 
   await fc.assert(
-    fc.asyncProperty(fc.array(step, {maxLength: 30, size: 'max'}), async steps => {
-      const {dispatch, targets, conditions, getDraft, readStoredDraft} = await openTestSheet([maya, eli]);
-      for (const {change, targetIndex, isWriteFailing, isAwaited} of steps) {
-        conditions[isWriteFailing ? 'add' : 'delete']('writesFail');
-        const write = dispatch(change(targets[targetIndex].id));
-        if (isAwaited) {
-          await write;
+    fc.asyncProperty(
+      fc.array(step, {maxLength: 30, size: 'max'}),
+      async steps => {
+        const {dispatch, targets, conditions, getDraft, readStoredDraft} =
+          await openTestSheet([maya, eli]);
+        for (const {change, targetIndex, isWriteFailing, isAwaited} of steps) {
+          conditions[isWriteFailing ? 'add' : 'delete']('writesFail');
+          const write = dispatch(change(targets[targetIndex].id));
+          if (isAwaited) {
+            await write;
+          }
         }
-      }
-      conditions.delete('writesFail');
-      await dispatch(recordResponse(targets[0].id, 'correct'));
+        conditions.delete('writesFail');
+        await dispatch(recordResponse(targets[0].id, 'correct'));
 
-      expect(await readStoredDraft()).toEqual(getDraft());
-    }),
+        expect(await readStoredDraft()).toEqual(getDraft());
+      },
+    ),
     {seed: 1, numRuns: 40},
   );
 });

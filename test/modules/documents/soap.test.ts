@@ -1,7 +1,12 @@
 import {formatObjective} from '../../../src/modules/documents/soap/formatObjective';
 import {formatSoapNote} from '../../../src/modules/documents/soap/formatSoapNote';
 import {suggestAssessment} from '../../../src/modules/documents/soap/suggestAssessment';
-import {buildClient, buildGoal, buildSessionRecord, NOW} from '../../support/factories';
+import {
+  buildClient,
+  buildGoal,
+  buildSessionRecord,
+  NOW,
+} from '../../support/factories';
 
 const DAY_MS = 86_400_000;
 const maya = buildClient();
@@ -20,7 +25,9 @@ const EMPTY_FIELDS = {
 
 describe('formatObjective', () => {
   it('states the minutes, trials, accuracy, cue level and treatment area', () => {
-    const record = buildSessionRecord(maya, [{goalId: goal.id, correct: 17, incorrect: 3, cueLevel: 'minimal'}]);
+    const record = buildSessionRecord(maya, [
+      {goalId: goal.id, correct: 17, incorrect: 3, cueLevel: 'minimal'},
+    ]);
 
     expect(formatObjective(record, goalsById, 'Maya').split('\n')).toEqual([
       'Maya was seen individually for 30 minutes.',
@@ -43,23 +50,35 @@ describe('formatObjective', () => {
       {correct: 4, incorrect: 1, cueLevel: 'independent'},
     ]);
 
-    expect(formatObjective(record, {}, 'Maya')).toContain('with moderate cues, then 80% accuracy (4 of 5 trials) independently.');
+    expect(formatObjective(record, {}, 'Maya')).toContain(
+      'with moderate cues, then 80% accuracy (4 of 5 trials) independently.',
+    );
   });
 
   it('leaves out a target without trials', () => {
-    expect(formatObjective(buildSessionRecord(maya, [{}]), {}, 'Maya')).not.toContain('Initial /r/');
+    expect(
+      formatObjective(buildSessionRecord(maya, [{}]), {}, 'Maya'),
+    ).not.toContain('Initial /r/');
   });
 
   it('reports no treatment for a missed session', () => {
-    const record = buildSessionRecord(maya, [], {attendanceStatus: 'client_absent'});
+    const record = buildSessionRecord(maya, [], {
+      attendanceStatus: 'client_absent',
+    });
 
-    expect(formatObjective(record, {}, 'Maya')).toBe('Maya was absent, and no treatment was provided.');
+    expect(formatObjective(record, {}, 'Maya')).toBe(
+      'Maya was absent, and no treatment was provided.',
+    );
   });
 });
 
 describe('formatSoapNote', () => {
   it('omits empty sections and signs the note', () => {
-    const fields = {...EMPTY_FIELDS, planChoice: 'continue', plan: 'Move to phrases'};
+    const fields = {
+      ...EMPTY_FIELDS,
+      planChoice: 'continue',
+      plan: 'Move to phrases',
+    };
 
     expect(formatSoapNote(fields, maya, 'Dana Whitfield, CCC-SLP')).toBe(
       'SOAP note\nClient: Maya\nDate of service: Jan 11, 2027\n\nPlan:\nContinue the current plan of treatment. Move to phrases.\n\nDana Whitfield, CCC-SLP',
@@ -67,9 +86,14 @@ describe('formatSoapNote', () => {
   });
 
   it('joins the chosen adjectives into one sentence', () => {
-    const fields = {...EMPTY_FIELDS, phrases: ['engaged', 'alert', 'cooperative']};
+    const fields = {
+      ...EMPTY_FIELDS,
+      phrases: ['engaged', 'alert', 'cooperative'],
+    };
 
-    expect(formatSoapNote(fields, maya, '')).toContain('Maya was alert, cooperative, and engaged.');
+    expect(formatSoapNote(fields, maya, '')).toContain(
+      'Maya was alert, cooperative, and engaged.',
+    );
   });
 
   it('returns null when every section is empty', () => {
@@ -87,7 +111,11 @@ describe('suggestAssessment', () => {
       incorrect: 100 - correct,
       cueLevel,
     }));
-    return suggestAssessment(`session-${sessionIndex}`, [goal], new Map([[goal.id, results]]));
+    return suggestAssessment(
+      `session-${sessionIndex}`,
+      [goal],
+      new Map([[goal.id, results]]),
+    );
   }
 
   it.each([
@@ -95,8 +123,20 @@ describe('suggestAssessment', () => {
     ['progressing', [[60], [65]]],
     ['steady', [[60], [64]]],
     ['lower', [[60], [55]]],
-    ['progressing', [[60, 'moderate'], [60, 'minimal']]],
-    ['mixed', [[60, 'minimal'], [75, 'maximal']]],
+    [
+      'progressing',
+      [
+        [60, 'moderate'],
+        [60, 'minimal'],
+      ],
+    ],
+    [
+      'mixed',
+      [
+        [60, 'minimal'],
+        [75, 'maximal'],
+      ],
+    ],
     ['criterionMet', [[80], [85], [80]]],
   ])('suggests %s for %j', (expectedStatement, scores) => {
     expect(suggestFor(scores).statement).toBe(expectedStatement);
@@ -110,6 +150,9 @@ describe('suggestAssessment', () => {
   });
 
   it('suggests nothing when no target is linked to a goal', () => {
-    expect(suggestAssessment('session-0', [goal], new Map())).toEqual({statement: null, evidence: ''});
+    expect(suggestAssessment('session-0', [goal], new Map())).toEqual({
+      statement: null,
+      evidence: '',
+    });
   });
 });

@@ -1,6 +1,10 @@
 import type {Database} from '@database/types';
 import {getGoalLabel, type Goal} from '@modules/goals';
-import {calculateAccuracyPct, findLastCueLevel, listGoalResults} from '@modules/sessions';
+import {
+  calculateAccuracyPct,
+  findLastCueLevel,
+  listGoalResults,
+} from '@modules/sessions';
 import type {AppThunk} from '@store/types';
 import {
   addTargets,

@@ -12,13 +12,29 @@ interface CopyShareButtonsProps {
   onExport?: () => void;
 }
 
-export function CopyShareButtons({text, title, mainAction, onExport}: CopyShareButtonsProps): ReactNode {
+export function CopyShareButtons({
+  text,
+  title,
+  mainAction,
+  onExport,
+}: CopyShareButtonsProps): ReactNode {
   const {copyText, shareText} = useTextExport();
   const buttons = {
-    copy: {label: commonStrings.copy, icon: 'content-copy', exportText: () => copyText(text)},
-    share: {label: commonStrings.share, icon: 'export-variant', exportText: () => shareText(text, title)},
+    copy: {
+      label: commonStrings.copy,
+      icon: 'content-copy',
+      exportText: () => copyText(text),
+    },
+    share: {
+      label: commonStrings.share,
+      icon: 'export-variant',
+      exportText: () => shareText(text, title),
+    },
   } as const;
-  const order = mainAction === 'copy' ? (['share', 'copy'] as const) : (['copy', 'share'] as const);
+  const order =
+    mainAction === 'copy'
+      ? (['share', 'copy'] as const)
+      : (['copy', 'share'] as const);
   return (
     <Row>
       {order.map(action => (

@@ -14,7 +14,12 @@ interface DocumentEditorProps {
   editFormLabel: string;
 }
 
-export function DocumentEditor({document, label, storageBadge, editFormLabel}: DocumentEditorProps): ReactNode {
+export function DocumentEditor({
+  document,
+  label,
+  storageBadge,
+  editFormLabel,
+}: DocumentEditorProps): ReactNode {
   const text = document.text ?? '';
   return (
     <>
@@ -22,14 +27,30 @@ export function DocumentEditor({document, label, storageBadge, editFormLabel}: D
         <Banner
           tone="error"
           message={commonStrings.saveFailed}
-          action={{label: commonStrings.tryAgain, onPress: () => document.changeText(text)}}
+          action={{
+            label: commonStrings.tryAgain,
+            onPress: () => document.changeText(text),
+          }}
         />
       )}
       <Row isSpaceBetween isWrapping>
         <Row>{!document.hasSaveFailed && <Badge {...storageBadge} />}</Row>
-        <Button label={editFormLabel} icon="tune-variant" variant="surface" isCompact onPress={() => document.setIsShown(false)} />
+        <Button
+          label={editFormLabel}
+          icon="tune-variant"
+          variant="surface"
+          isCompact
+          onPress={() => document.setIsShown(false)}
+        />
       </Row>
-      <TextField label={label} isLabelHidden multiline scrollEnabled={false} value={text} onChangeText={document.changeText} />
+      <TextField
+        label={label}
+        isLabelHidden
+        multiline
+        scrollEnabled={false}
+        value={text}
+        onChangeText={document.changeText}
+      />
     </>
   );
 }

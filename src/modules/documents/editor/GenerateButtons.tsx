@@ -12,13 +12,27 @@ interface GenerateButtonsProps {
 }
 
 /** Generates the text, or returns to the text that exists. */
-export function GenerateButtons({document, generateLabel, returnLabel, onGenerate}: GenerateButtonsProps): ReactNode {
+export function GenerateButtons({
+  document,
+  generateLabel,
+  returnLabel,
+  onGenerate,
+}: GenerateButtonsProps): ReactNode {
   return (
     <Row>
       {document.text !== null && (
-        <Button label={returnLabel} variant="tonal" onPress={() => document.setIsShown(true)} style={layoutStyles.fill} />
+        <Button
+          label={returnLabel}
+          variant="tonal"
+          onPress={() => document.setIsShown(true)}
+          style={layoutStyles.fill}
+        />
       )}
-      <Button label={generateLabel} onPress={onGenerate} style={layoutStyles.fill} />
+      <Button
+        label={generateLabel}
+        onPress={onGenerate}
+        style={layoutStyles.fill}
+      />
     </Row>
   );
 }

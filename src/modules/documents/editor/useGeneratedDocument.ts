@@ -1,6 +1,9 @@
 import {useRef, useState} from 'react';
 import {Keyboard} from 'react-native';
-import {useConfirmation, type ConfirmationRequest} from '@components/feedback/FeedbackContext';
+import {
+  useConfirmation,
+  type ConfirmationRequest,
+} from '@components/feedback/FeedbackContext';
 
 interface GeneratedDocumentOptions {
   storedText: string | null;
@@ -21,7 +24,11 @@ export interface GeneratedDocument {
 }
 
 /** Text that a form generates and the clinician then edits. Each change is saved. */
-export function useGeneratedDocument({storedText, replacePrompt, saveText}: GeneratedDocumentOptions): GeneratedDocument {
+export function useGeneratedDocument({
+  storedText,
+  replacePrompt,
+  saveText,
+}: GeneratedDocumentOptions): GeneratedDocument {
   const requestConfirmation = useConfirmation();
   const [text, setText] = useState(storedText);
   const [isShown, setIsShown] = useState(storedText !== null);
@@ -43,7 +50,10 @@ export function useGeneratedDocument({storedText, replacePrompt, saveText}: Gene
     setIsShown,
     changeText,
     async confirmReplacement(generatedText) {
-      const wouldLoseEdits = text !== null && text !== lastGeneratedText.current && text !== generatedText;
+      const wouldLoseEdits =
+        text !== null &&
+        text !== lastGeneratedText.current &&
+        text !== generatedText;
       return !wouldLoseEdits || requestConfirmation(replacePrompt);
     },
     showGeneratedText(generatedText) {

@@ -22,9 +22,20 @@ interface HomeProgramFieldsProps {
   goals: Goal[];
 }
 
-export function HomeProgramFields({form: {control, setFocus}, goals}: HomeProgramFieldsProps): ReactNode {
-  const {field: goalIds, fieldState} = useController({control, name: 'goalIds'});
-  const countProps = {control, keyboardType: 'number-pad', selectTextOnFocus: true, style: layoutStyles.fill} as const;
+export function HomeProgramFields({
+  form: {control, setFocus},
+  goals,
+}: HomeProgramFieldsProps): ReactNode {
+  const {field: goalIds, fieldState} = useController({
+    control,
+    name: 'goalIds',
+  });
+  const countProps = {
+    control,
+    keyboardType: 'number-pad',
+    selectTextOnFocus: true,
+    style: layoutStyles.fill,
+  } as const;
   return (
     <>
       <Panel title={strings.goals} isList>
@@ -36,20 +47,36 @@ export function HomeProgramFields({form: {control, setFocus}, goals}: HomeProgra
               subtitle={clinicalTerms.domains[goal.domain]}
               numberOfLines={3}
               isChecked={goalIds.value.includes(goal.id)}
-              onToggle={() => goalIds.onChange(toggleItem(goalIds.value, goal.id))}
+              onToggle={() =>
+                goalIds.onChange(toggleItem(goalIds.value, goal.id))
+              }
             />
           ))}
         </RowList>
         {fieldState.error && (
-          <AppText role="alert" variant="bodySmall" color="error" style={styles.error}>
+          <AppText
+            role="alert"
+            variant="bodySmall"
+            color="error"
+            style={styles.error}>
             {fieldState.error.message}
           </AppText>
         )}
       </Panel>
       <Panel title={strings.practice}>
         <Row gap="md" style={styles.counts}>
-          <FormTextField {...countProps} name="timesPerWeek" label={strings.timesPerWeek} onNext={() => setFocus('minutes')} />
-          <FormTextField {...countProps} name="minutes" label={strings.minutes} onNext={() => setFocus('clinicianName')} />
+          <FormTextField
+            {...countProps}
+            name="timesPerWeek"
+            label={strings.timesPerWeek}
+            onNext={() => setFocus('minutes')}
+          />
+          <FormTextField
+            {...countProps}
+            name="minutes"
+            label={strings.minutes}
+            onNext={() => setFocus('clinicianName')}
+          />
         </Row>
         {hasSwallowingGoal(goals, goalIds.value) && (
           <FormTextField
@@ -67,7 +94,13 @@ export function HomeProgramFields({form: {control, setFocus}, goals}: HomeProgra
           autoCapitalize="words"
           onNext={() => setFocus('caregiverNote')}
         />
-        <FormTextField control={control} name="caregiverNote" label={strings.caregiverNote} placeholder={commonStrings.optional} multiline />
+        <FormTextField
+          control={control}
+          name="caregiverNote"
+          label={strings.caregiverNote}
+          placeholder={commonStrings.optional}
+          multiline
+        />
       </Panel>
     </>
   );

@@ -16,29 +16,50 @@ const activitySchema = z.strictObject({
 });
 
 /** Swallowing has no activities: only the clinician's own instructions are safe. */
-export const activityCatalogSchema = z.record(z.enum(GOAL_DOMAINS).exclude(['swallowing']), z.array(activitySchema));
+export const activityCatalogSchema = z.record(
+  z.enum(GOAL_DOMAINS).exclude(['swallowing']),
+  z.array(activitySchema),
+);
 
 export type Activity = z.infer<typeof activitySchema>;
 export type Audience = 'child' | 'adult';
 
 const ACTIVITIES = activityData as z.infer<typeof activityCatalogSchema>;
 
-export function getAudience({dob, setting}: Client, today: CalendarDate): Audience {
-  const isChild = dob === null ? setting === 'school' : calculateAgeMonths(dob, today) < ADULT_WORDING_AGE_MONTHS;
+export function getAudience(
+  {dob, setting}: Client,
+  today: CalendarDate,
+): Audience {
+  const isChild =
+    dob === null
+      ? setting === 'school'
+      : calculateAgeMonths(dob, today) < ADULT_WORDING_AGE_MONTHS;
   return isChild ? 'child' : 'adult';
 }
 
 /** Prefers activities that match the goal's wording, then ones that the program has not used. */
-export function chooseActivities(goal: Goal, audience: Audience, usedActivities: Activity[]): Activity[] {
+export function chooseActivities(
+  goal: Goal,
+  audience: Audience,
+  usedActivities: Activity[],
+): Activity[] {
   if (goal.domain === 'swallowing') {
     return [];
   }
   const goalText = `${goal.shortLabel} ${goal.text}`.toLowerCase();
-  const candidates = ACTIVITIES[goal.domain].filter(activity => [audience, 'any'].includes(activity.audience));
+  const candidates = ACTIVITIES[goal.domain].filter(activity =>
+    [audience, 'any'].includes(activity.audience),
+  );
   const suitableActivities = [
-    ...candidates.filter(({keywords}) => keywords?.some(keyword => goalText.includes(keyword))),
+    ...candidates.filter(({keywords}) =>
+      keywords?.some(keyword => goalText.includes(keyword)),
+    ),
     ...candidates.filter(({keywords}) => keywords === undefined),
   ];
-  const unusedActivities = suitableActivities.filter(activity => !usedActivities.includes(activity));
-  return (unusedActivities.length > 0 ? unusedActivities : suitableActivities).slice(0, ACTIVITIES_PER_GOAL);
+  const unusedActivities = suitableActivities.filter(
+    activity => !usedActivities.includes(activity),
+  );
+  return (
+    unusedActivities.length > 0 ? unusedActivities : suitableActivities
+  ).slice(0, ACTIVITIES_PER_GOAL);
 }

@@ -5,7 +5,10 @@ import {useAppDispatch} from '@hooks/useStore';
 import {homeProgramStrings} from '@locales/homeProgram';
 import type {Client} from '@modules/clients';
 import type {Goal} from '@modules/goals';
-import {useGeneratedDocument, type GeneratedDocument} from '../editor/useGeneratedDocument';
+import {
+  useGeneratedDocument,
+  type GeneratedDocument,
+} from '../editor/useGeneratedDocument';
 import {deleteHomeProgram, saveHomeProgram} from '../thunks';
 import type {HomeProgram, HomeProgramDetails} from '../types';
 import {formatHomeProgram} from './formatHomeProgram';
@@ -18,7 +21,11 @@ interface HomeProgramDocument {
 }
 
 /** A program is stored from its first preview on, with the details that generated it. */
-export function useHomeProgramDocument(client: Client, goals: Goal[], program: HomeProgram | null): HomeProgramDocument {
+export function useHomeProgramDocument(
+  client: Client,
+  goals: Goal[],
+  program: HomeProgram | null,
+): HomeProgramDocument {
   const dispatch = useAppDispatch();
   const database = useDatabase();
   const [identity] = useState(() => ({
@@ -33,7 +40,9 @@ export function useHomeProgramDocument(client: Client, goals: Goal[], program: H
     replacePrompt: homeProgramStrings.replacePrompt,
     saveText: async text => {
       if (currentDetails.current) {
-        await dispatch(saveHomeProgram({...currentDetails.current, ...identity, text}));
+        await dispatch(
+          saveHomeProgram({...currentDetails.current, ...identity, text}),
+        );
       }
     },
   });
@@ -41,8 +50,15 @@ export function useHomeProgramDocument(client: Client, goals: Goal[], program: H
   return {
     document,
     async generateProgram(details) {
-      const chosenGoals = goals.filter(goal => details.goalIds.includes(goal.id));
-      const text = formatHomeProgram(client, chosenGoals, details, toCalendarDate(Date.now()));
+      const chosenGoals = goals.filter(goal =>
+        details.goalIds.includes(goal.id),
+      );
+      const text = formatHomeProgram(
+        client,
+        chosenGoals,
+        details,
+        toCalendarDate(Date.now()),
+      );
       const isConfirmed = await document.confirmReplacement(text);
       if (isConfirmed) {
         currentDetails.current = details;

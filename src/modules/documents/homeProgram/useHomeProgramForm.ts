@@ -5,20 +5,32 @@ import {useAppSelector} from '@hooks/useStore';
 import type {Goal} from '@modules/goals';
 import {selectSettings} from '@modules/settings';
 import type {HomeProgram, HomeProgramDetails} from '../types';
-import {createDetailsSchema, type DetailsFormValues} from './createDetailsSchema';
+import {
+  createDetailsSchema,
+  type DetailsFormValues,
+} from './createDetailsSchema';
 
 const DEFAULT_TIMES_PER_WEEK = 3;
 const DEFAULT_MINUTES = 10;
 
-export type HomeProgramForm = UseFormReturn<DetailsFormValues, unknown, HomeProgramDetails>;
+export type HomeProgramForm = UseFormReturn<
+  DetailsFormValues,
+  unknown,
+  HomeProgramDetails
+>;
 
 /** A new program starts with every one of `goals` ticked. */
-export function useHomeProgramForm(goals: Goal[], program: HomeProgram | null): HomeProgramForm {
+export function useHomeProgramForm(
+  goals: Goal[],
+  program: HomeProgram | null,
+): HomeProgramForm {
   const signature = formatSignature(useAppSelector(selectSettings));
   return useForm({
     resolver: zodResolver(createDetailsSchema(goals)),
     defaultValues: {
-      goalIds: goals.map(goal => goal.id).filter(id => program?.goalIds.includes(id) ?? true),
+      goalIds: goals
+        .map(goal => goal.id)
+        .filter(id => program?.goalIds.includes(id) ?? true),
       timesPerWeek: String(program?.timesPerWeek ?? DEFAULT_TIMES_PER_WEEK),
       minutes: String(program?.minutes ?? DEFAULT_MINUTES),
       clinicianName: program?.clinicianName ?? signature,

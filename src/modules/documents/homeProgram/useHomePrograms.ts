@@ -7,15 +7,26 @@ import type {HomeProgram} from '../types';
 export function useHomePrograms(clientId: string): Query<HomeProgram[]> {
   return useDatabaseQuery(
     useCallback(
-      database => homeProgramTable.select(database, 'WHERE clientId = ? ORDER BY createdAt DESC', [clientId]),
+      database =>
+        homeProgramTable.select(
+          database,
+          'WHERE clientId = ? ORDER BY createdAt DESC',
+          [clientId],
+        ),
       [clientId],
     ),
   );
 }
 
 /** The data is null without an id, and after the program was deleted. */
-export function useHomeProgram(homeProgramId: string | undefined): Query<HomeProgram | null> {
+export function useHomeProgram(
+  homeProgramId: string | undefined,
+): Query<HomeProgram | null> {
   return useDatabaseQuery(
-    useCallback(async database => (homeProgramId ? homeProgramTable.find(database, homeProgramId) : null), [homeProgramId]),
+    useCallback(
+      async database =>
+        homeProgramId ? homeProgramTable.find(database, homeProgramId) : null,
+      [homeProgramId],
+    ),
   );
 }

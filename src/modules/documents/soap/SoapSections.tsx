@@ -9,7 +9,11 @@ import {Panel} from '@components/Panel';
 import {toggleItem} from '@helpers/collections';
 import {soapStrings as strings, soapText} from '@locales/soap';
 import {sizes} from '@styles/tokens';
-import {PLAN_CHOICES, PROGRESS_STATEMENTS, SUBJECTIVE_PHRASES} from './soapForm';
+import {
+  PLAN_CHOICES,
+  PROGRESS_STATEMENTS,
+  SUBJECTIVE_PHRASES,
+} from './soapForm';
 import type {SoapForm} from './useSoapForm';
 
 interface SoapSectionsProps {
@@ -17,11 +21,17 @@ interface SoapSectionsProps {
   hasSession: boolean;
 }
 
-export function SoapSections({form: {control, formState}, hasSession}: SoapSectionsProps): ReactNode {
+export function SoapSections({
+  form: {control, formState},
+  hasSession,
+}: SoapSectionsProps): ReactNode {
   const {field: phrases} = useController({control, name: 'phrases'});
-  const isSuggested = hasSession && Boolean(formState.defaultValues?.progressStatement);
+  const isSuggested =
+    hasSession && Boolean(formState.defaultValues?.progressStatement);
 
-  function renderTextField(name: 'subjective' | 'objective' | 'assessment' | 'plan'): ReactNode {
+  function renderTextField(
+    name: 'subjective' | 'objective' | 'assessment' | 'plan',
+  ): ReactNode {
     return (
       <FormTextField
         control={control}
@@ -46,16 +56,22 @@ export function SoapSections({form: {control, formState}, hasSession}: SoapSecti
               role="checkbox"
               label={strings.phrases[phrase]}
               isSelected={phrases.value.includes(phrase)}
-              onPress={() => phrases.onChange(toggleItem(phrases.value, phrase))}
+              onPress={() =>
+                phrases.onChange(toggleItem(phrases.value, phrase))
+              }
             />
           ))}
         </ChipRow>
         {renderTextField('subjective')}
       </Panel>
-      <Panel title={soapText.objective} subtitle={hasSession ? strings.objectiveHint : undefined}>
+      <Panel
+        title={soapText.objective}
+        subtitle={hasSession ? strings.objectiveHint : undefined}>
         {renderTextField('objective')}
       </Panel>
-      <Panel title={soapText.assessment} subtitle={isSuggested ? strings.suggestionHint : undefined}>
+      <Panel
+        title={soapText.assessment}
+        subtitle={isSuggested ? strings.suggestionHint : undefined}>
         <FormChoiceChips
           control={control}
           name="progressStatement"

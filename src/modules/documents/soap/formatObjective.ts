@@ -5,35 +5,72 @@ import {formatList} from '@locales/plural';
 import {soapText} from '@locales/soap';
 import {getTreatmentMinutes} from '@modules/billing';
 import type {Goal} from '@modules/goals';
-import {calculateAccuracyPct, countTrials, DISORDER_AREAS, type SessionRecord, type TrialTarget} from '@modules/sessions';
+import {
+  calculateAccuracyPct,
+  countTrials,
+  DISORDER_AREAS,
+  type SessionRecord,
+  type TrialTarget,
+} from '@modules/sessions';
 import {appendCuePhrase, endSentence, trimLabel} from './sentences';
 
 /** One line per target, with its cue levels in the order they were used. */
 function listResultLines(targets: TrialTarget[]): string[] {
   const triedTargets = targets.filter(target => countTrials(target) > 0);
-  return [...groupBy(triedTargets, target => trimLabel(target.label))].map(([label, results]) => {
-    const resultTexts = results.map(result =>
-      appendCuePhrase(soapText.result(calculateAccuracyPct(result) ?? 0, result.correct, countTrials(result)), result.cueLevel),
-    );
-    return `- ${label}: ${resultTexts.join(soapText.laterResult)}.`;
-  });
+  return [...groupBy(triedTargets, target => trimLabel(target.label))].map(
+    ([label, results]) => {
+      const resultTexts = results.map(result =>
+        appendCuePhrase(
+          soapText.result(
+            calculateAccuracyPct(result) ?? 0,
+            result.correct,
+            countTrials(result),
+          ),
+          result.cueLevel,
+        ),
+      );
+      return `- ${label}: ${resultTexts.join(soapText.laterResult)}.`;
+    },
+  );
 }
 
-function formatTreatmentTime(record: SessionRecord, goalsById: Record<string, Goal>): string {
+function formatTreatmentTime(
+  record: SessionRecord,
+  goalsById: Record<string, Goal>,
+): string {
   const minutesByArea = getTreatmentMinutes(record, goalsById);
   const areaTexts = DISORDER_AREAS.flatMap(area => {
     const minutes = minutesByArea[area];
-    return minutes ? soapText.areaMinutes(clinicalTerms.disorderAreas[area], minutes) : [];
+    return minutes
+      ? soapText.areaMinutes(clinicalTerms.disorderAreas[area], minutes)
+      : [];
   });
-  return areaTexts.length > 0 ? soapText.treatmentTime(formatList(areaTexts)) : '';
+  return areaTexts.length > 0
+    ? soapText.treatmentTime(formatList(areaTexts))
+    : '';
 }
 
-export function formatObjective(record: SessionRecord, goalsById: Record<string, Goal>, name: string): string {
-  const {attendanceStatus, durationSec, groupSessionId, makeUpForSessionId, notes} = record.session;
+export function formatObjective(
+  record: SessionRecord,
+  goalsById: Record<string, Goal>,
+  name: string,
+): string {
+  const {
+    attendanceStatus,
+    durationSec,
+    groupSessionId,
+    makeUpForSessionId,
+    notes,
+  } = record.session;
   const lines =
     attendanceStatus === 'attended'
       ? [
-          soapText.seen(name, groupSessionId !== null, toWholeMinutes(durationSec), makeUpForSessionId !== null),
+          soapText.seen(
+            name,
+            groupSessionId !== null,
+            toWholeMinutes(durationSec),
+            makeUpForSessionId !== null,
+          ),
           ...listResultLines(record.targets),
           formatTreatmentTime(record, goalsById),
         ]

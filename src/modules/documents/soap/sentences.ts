@@ -11,6 +11,11 @@ export function trimLabel(label: string): string {
   return label.replace(/\s+/g, ' ').replace(/[.: ]+$/, '');
 }
 
-export function appendCuePhrase(text: string, cueLevel: CueLevel | null): string {
-  return cueLevel === null ? text : `${text} ${clinicalTerms.cuePhrases[cueLevel]}`;
+export function appendCuePhrase(
+  text: string,
+  cueLevel: CueLevel | null,
+): string {
+  return cueLevel === null
+    ? text
+    : `${text} ${clinicalTerms.cuePhrases[cueLevel]}`;
 }

@@ -3,10 +3,32 @@ import type {CalendarDate} from '@helpers/calendarDate';
 import {paragraphSchema, requiredDateSchema} from '@helpers/formSchemas';
 import {soapStrings} from '@locales/soap';
 
-export const ADJECTIVE_PHRASES = ['alert', 'cooperative', 'engaged', 'tired', 'distracted', 'frustrated'] as const;
-export const REPORT_PHRASES = ['neededBreaks', 'noConcerns', 'practiced', 'caregiverProgress'] as const;
-export const SUBJECTIVE_PHRASES = [...ADJECTIVE_PHRASES, ...REPORT_PHRASES] as const;
-export const PROGRESS_STATEMENTS = ['progressing', 'steady', 'mixed', 'lower', 'criterionMet', 'baseline'] as const;
+export const ADJECTIVE_PHRASES = [
+  'alert',
+  'cooperative',
+  'engaged',
+  'tired',
+  'distracted',
+  'frustrated',
+] as const;
+export const REPORT_PHRASES = [
+  'neededBreaks',
+  'noConcerns',
+  'practiced',
+  'caregiverProgress',
+] as const;
+export const SUBJECTIVE_PHRASES = [
+  ...ADJECTIVE_PHRASES,
+  ...REPORT_PHRASES,
+] as const;
+export const PROGRESS_STATEMENTS = [
+  'progressing',
+  'steady',
+  'mixed',
+  'lower',
+  'criterionMet',
+  'baseline',
+] as const;
 export const PLAN_CHOICES = ['continue', 'modify', 'discharge'] as const;
 
 const soapFieldsSchema = z.object({
@@ -24,6 +46,11 @@ export type SoapFormValues = z.input<typeof soapFieldsSchema>;
 export type SoapFields = z.output<typeof soapFieldsSchema>;
 export type ProgressStatement = (typeof PROGRESS_STATEMENTS)[number];
 
-export function createSoapSchema(latestDate: CalendarDate): z.ZodType<SoapFields, SoapFormValues> {
-  return soapFieldsSchema.refine(({date}) => date <= latestDate, {path: ['date'], message: soapStrings.futureDate});
+export function createSoapSchema(
+  latestDate: CalendarDate,
+): z.ZodType<SoapFields, SoapFormValues> {
+  return soapFieldsSchema.refine(({date}) => date <= latestDate, {
+    path: ['date'],
+    message: soapStrings.futureDate,
+  });
 }
