@@ -1,8 +1,17 @@
 import {subDays} from 'date-fns';
 import type {Transaction} from '@database/types';
-import type {Client} from '@modules/clients';
+import {toCalendarDate} from '@helpers/calendarDate';
+import {calculateAgeMonths, type Client} from '@modules/clients';
 import {ddkResultTable} from '@modules/ddk';
+import {fluencySampleTable} from '@modules/fluency';
+import {mluSampleTable} from '@modules/mlu';
 import type {FileSystem} from '@services/types';
+import {generateFluencySamples} from './generateFluencySamples';
+import {generateMluSamples} from './generateMluSamples';
+
+/** Keeps the benchmark caseloads quick to seed. */
+const MAX_SAMPLED_CLIENT_COUNT = 10;
+const MAX_MLU_AGE_MONTHS = 72;
 
 export interface SeedContext {
   transaction: Transaction;
@@ -13,9 +22,36 @@ export interface SeedContext {
 
 export async function seedMeasures({
   transaction,
+  files,
   clients,
   now,
 }: SeedContext): Promise<void> {
+  const fluencySamples = clients
+    .filter(client => client.diagnoses.includes('Stuttering'))
+    .slice(0, MAX_SAMPLED_CLIENT_COUNT)
+    .flatMap(client => generateFluencySamples(client, now));
+  await fluencySampleTable.save(transaction, fluencySamples);
+  for (const {audioUri, audioDurationMs} of fluencySamples) {
+    if (audioUri !== null) {
+      await files.writeText(
+        `${files.audioDirectory}/${audioUri}`,
+        String(audioDurationMs),
+      );
+    }
+  }
+
+  await mluSampleTable.save(
+    transaction,
+    clients
+      .filter(
+        ({dob}) =>
+          dob &&
+          calculateAgeMonths(dob, toCalendarDate(now)) <= MAX_MLU_AGE_MONTHS,
+      )
+      .slice(0, MAX_SAMPLED_CLIENT_COUNT)
+      .flatMap(client => generateMluSamples(client, now)),
+  );
+
   await ddkResultTable.save(
     transaction,
     clients

@@ -12,7 +12,8 @@ const TRANSCRIPTION_STEP_COUNT = 15;
 const TRANSCRIPT =
   'Um we went to the the park on Saturday and I took my new bike. My sister fell off the swing but she was okay. Then we got ice cream and mine was chocolate.';
 
-// A simulated recording holds no sound: the file's text is its duration in milliseconds.
+// A simulated recording holds no sound: the file's text is its duration in
+// milliseconds. Like a real one, it is unplayable until the recorder has stopped.
 
 export function createAudioRecorder(
   files: FileSystem,
@@ -20,7 +21,7 @@ export function createAudioRecorder(
 ): AudioRecorder {
   let recording: {
     path: string;
-    startedAt: number;
+    positionMs: number;
     intervalId: ReturnType<typeof setInterval>;
   } | null = null;
   return {
@@ -28,21 +29,22 @@ export function createAudioRecorder(
       await files.writeText(path, '');
       const startedAt = Date.now();
       const intervalId = setInterval(() => {
-        if (!conditions.has('recordingInterrupted')) {
+        if (recording && !conditions.has('recordingInterrupted')) {
+          recording.positionMs = Date.now() - startedAt;
           onProgress({
-            positionMs: Date.now() - startedAt,
+            positionMs: recording.positionMs,
             level: 0.1 + 0.9 * Math.random() ** 2,
           });
         }
       }, PROGRESS_INTERVAL_MS);
-      recording = {path, startedAt, intervalId};
+      recording = {path, positionMs: 0, intervalId};
     },
     async stop() {
       if (recording) {
-        const {path, startedAt, intervalId} = recording;
+        const {path, positionMs, intervalId} = recording;
         recording = null;
         clearInterval(intervalId);
-        await files.writeText(path, String(Date.now() - startedAt));
+        await files.writeText(path, String(positionMs));
       }
     },
     isRecording: () => recording !== null,
@@ -74,11 +76,11 @@ export function createAudioPlayer(files: FileSystem): AudioPlayer {
 
   const player: AudioPlayer = {
     async start(path, listeners) {
-      playback = {
-        positionMs: 0,
-        durationMs: Number(await files.readText(path)),
-        listeners,
-      };
+      const durationMs = Number.parseInt(await files.readText(path), 10);
+      if (Number.isNaN(durationMs)) {
+        throw new Error(`${path} is not a finalised recording`);
+      }
+      playback = {positionMs: 0, durationMs, listeners};
       await player.resume();
     },
     pause: async () => clearInterval(intervalId),
@@ -101,13 +103,17 @@ export function createAudioPlayer(files: FileSystem): AudioPlayer {
 }
 
 export function createTranscriber(conditions: Conditions): Transcriber {
-  let isStopped = false;
+  let requestCount = 0;
   return {
     async start(_audioFileName, onProgress) {
-      isStopped = false;
+      requestCount += 1;
+      const requestId = requestCount;
       for (let step = 1; step <= TRANSCRIPTION_STEP_COUNT; step += 1) {
         await new Promise(resolve => setTimeout(resolve, PROGRESS_INTERVAL_MS));
-        if (isStopped || conditions.has('transcriptionFails')) {
+        if (
+          requestId !== requestCount ||
+          conditions.has('transcriptionFails')
+        ) {
           throw new Error('Transcription did not finish');
         }
         onProgress?.(step / TRANSCRIPTION_STEP_COUNT);
@@ -115,7 +121,7 @@ export function createTranscriber(conditions: Conditions): Transcriber {
       return {transcript: TRANSCRIPT, wordCount: 32};
     },
     stop() {
-      isStopped = true;
+      requestCount += 1;
     },
   };
 }

@@ -77,6 +77,8 @@ export const fluencyStrings = {
 
   counter: {
     title: 'Fluency Counter',
+    wordsSuffix: 'words',
+    notesPlaceholder: 'Speaking task, secondary behaviors, reactions',
     needsWordCount: 'Enter the word count to save',
     estimateHint:
       'Estimated from the recording, without fillers and repetitions. It includes anyone else who spoke, so check it.',
@@ -98,7 +100,9 @@ export const fluencyStrings = {
     deniedTitle: 'Microphone is off',
     deniedMessage: 'Counting still works',
     transcribing: 'Counting words on this phone',
-    cancelTranscription: 'Cancel word count',
+    timeLeft: (clock: string): string => `${clock} left`,
+    settingsFailed:
+      'Couldn’t open settings. Allow the microphone for Tallylark in your phone’s Settings app.',
     options: 'Recording options',
     recording: 'Recording',
     transcribe: 'Count words from the recording',
@@ -113,7 +117,7 @@ export const fluencyStrings = {
       limitReached: 'Recording stopped at the 10-minute limit and was kept.',
       interrupted: 'Recording was interrupted. The audio so far was kept.',
       leftScreen: 'Recording stopped when you left. The audio so far was kept.',
-      lost: 'The app closed while recording, so that audio was lost. Your counts were kept.',
+      lost: 'The app closed while recording, so that audio was lost. Any counts were kept.',
       failed:
         'Couldn’t record. Check that the phone has free space and isn’t on a call. Counting still works.',
     },
@@ -129,12 +133,11 @@ export const fluencyStrings = {
 
   sample: {
     title: 'Fluency sample',
-    editTitle: 'Edit sample',
     edit: 'Edit sample',
-    counts: 'Counts',
     compare: 'Compare',
     copySummary: 'Copy summary',
-    hasRecording: 'Has a recording',
+    shareSummary: 'Share summary',
+    disfluencyRate: 'Disfluencies per 100 words',
     deleteMessage:
       'Its counts, transcript and recording will be deleted. This can’t be undone.',
     summaryTitle: (date: string): string => `Fluency sample, ${date}`,
@@ -142,6 +145,7 @@ export const fluencyStrings = {
 
   list: {
     add: 'New fluency sample',
+    disfluencyRate: (rate: string): string => `${rate} disfluencies per 100`,
     emptyTitle: 'No fluency samples yet',
     emptyMessage:
       'Count disfluencies as you listen, with a recording if you like. Samples saved here can be compared over time.',
@@ -151,11 +155,16 @@ export const fluencyStrings = {
     title: 'Compare samples',
     earlier: 'Earlier',
     later: 'Later',
-    change: 'Change in %SLD',
-    overDays: (dayCount: number): string =>
-      dayCount === 0
-        ? 'On the same day'
-        : `Over ${formatCount(dayCount, 'day')}`,
+    chooseSample: 'Choose a sample',
+    period: (dayCount: number): string =>
+      dayCount === 0 ? 'on the same day' : `in ${formatCount(dayCount, 'day')}`,
+    fell: (amount: string, period: string): string =>
+      `%SLD fell ${amount} ${period}`,
+    rose: (amount: string, period: string): string =>
+      `%SLD rose ${amount} ${period}`,
+    unchanged: (period: string): string => `No change in %SLD ${period}`,
+    describeRow: (label: string, earlier: string, later: string): string =>
+      `${label}: earlier ${earlier}, later ${later}`,
     rateSubtitle: 'Per 100 words, with the count in parentheses',
     tooFewTitle: 'Two samples are needed',
     tooFewMessage: 'Take another sample to see what changed.',

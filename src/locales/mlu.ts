@@ -10,8 +10,10 @@ export const mluStrings = {
   morphemeTotal: (count: number): string => formatCount(count, 'morpheme'),
   ageValue: (age: string): string => `Age ${age}`,
   age: 'Age in months',
+  notSaved: 'Not saved',
   invalidAge: (maximum: number): string =>
     `Enter whole months, up to ${maximum.toLocaleString('en-US')}.`,
+  fixBeforeSave: 'Correct the marked field, then save.',
   sampleSizeHint: (recommendedCount: number, missingCount: number): string =>
     `${recommendedCount} or more utterances are recommended. ${missingCount} to go.`,
 
@@ -32,13 +34,12 @@ export const mluStrings = {
 
   entry: {
     label: 'Utterance',
-    placeholder: 'Type an utterance',
+    placeholder: (position: number): string => `Type utterance ${position}`,
     add: 'Add utterance',
     tooLong: (maxLength: number): string =>
       `An utterance can have up to ${maxLength} characters. Put each one on its own line.`,
     tooMany: (maxCount: number): string =>
       `A sample can have up to ${maxCount.toLocaleString('en-US')} utterances.`,
-    noWords: 'Type at least one word.',
   },
 
   list: {
@@ -52,12 +53,13 @@ export const mluStrings = {
     edited: 'Edited',
     leftOut: 'Left out',
     leftOutUnintelligible: 'Left out: unintelligible',
-    leftOutNoWords: 'Left out: only fillers',
+    leftOutNoWords: 'Left out: only fillers or false starts',
   },
 
   editor: {
     title: (position: number): string => `Utterance ${position}`,
     text: 'What was said',
+    noWords: 'Type at least one word, or delete the utterance.',
     total: 'Whole utterance',
     totalHint: '0 leaves it out of the MLU',
     useSuggestion: 'Use the suggested count',
@@ -89,6 +91,7 @@ export const mluStrings = {
   samples: {
     add: 'New MLU sample',
     unsavedChanges: 'Unsaved changes',
+    noNorm: 'No norm available',
     emptyTitle: 'No MLU samples yet',
     emptyMessage:
       'Enter a language sample to get its mean length of utterance and see how it compares with the norm for age.',

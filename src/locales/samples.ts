@@ -18,7 +18,6 @@ export const sampleStrings = {
   noneInRange: 'No samples in this period',
   deleteSample: 'Delete sample',
   deleteTitle: 'Delete this sample?',
-  deleted: 'Sample deleted',
   keep: 'Keep',
   decrease: (label: string): string => `Decrease, ${label}`,
   increase: (label: string): string => `Increase, ${label}`,

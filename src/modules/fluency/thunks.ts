@@ -1,4 +1,3 @@
-import type {TransactionCallback} from '@database/types';
 import {listDrafts, removeOrphanedDrafts} from '@modules/samples';
 import type {AppThunk} from '@store/types';
 import {
@@ -41,15 +40,6 @@ function deleteReleasedAudio(): AppThunk {
   };
 }
 
-function commitAndDeleteAudio(
-  callback: TransactionCallback<unknown>,
-): AppThunk {
-  return async (dispatch, _getState, {database}) => {
-    await database.runTransaction(callback);
-    await dispatch(deleteReleasedAudio());
-  };
-}
-
 export function saveFluencyDraft(
   store: FluencyDraftStore,
   clientId: string,
@@ -81,17 +71,28 @@ export function updateFluencySample(
   };
 }
 
-export function deleteFluencySample(sampleId: string): AppThunk {
-  return commitAndDeleteAudio(transaction =>
-    fluencySampleTable.remove(transaction, [sampleId]),
-  );
+/** `onDeleted` runs at the commit, before the slower deletion of the file. */
+export function deleteFluencySample(
+  sampleId: string,
+  onDeleted: () => void,
+): AppThunk {
+  return async (dispatch, _getState, {database}) => {
+    await database.runTransaction(transaction =>
+      fluencySampleTable.remove(transaction, [sampleId]),
+    );
+    onDeleted();
+    await dispatch(deleteReleasedAudio());
+  };
 }
 
 export function deleteSampleRecording(sampleId: string): AppThunk {
-  return commitAndDeleteAudio(transaction =>
-    fluencySampleTable.update(transaction, sampleId, {
-      audioUri: null,
-      audioDurationMs: undefined,
-    }),
-  );
+  return async (dispatch, _getState, {database}) => {
+    await database.runTransaction(transaction =>
+      fluencySampleTable.update(transaction, sampleId, {
+        audioUri: null,
+        audioDurationMs: undefined,
+      }),
+    );
+    await dispatch(deleteReleasedAudio());
+  };
 }

@@ -1,0 +1,8 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useIsForeground} from '@hooks/useIsForeground';
+
+/** True while the screen is focused and the app is in the foreground. */
+export function useIsScreenActive(): boolean {
+  const isFocused = useIsFocused();
+  return useIsForeground() && isFocused;
+}
