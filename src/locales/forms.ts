@@ -1,4 +1,4 @@
 export const formStrings = {
   saveAndAddAnother: 'Save and add another',
-  checkFields: 'Not saved yet. Check the fields marked in red.',
+  checkFields: 'Not saved yet. Check the marked fields.',
 };

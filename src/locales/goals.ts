@@ -70,7 +70,8 @@ export const goalStrings = {
     shortLabelHint: 'Optional. Shown on the data sheet and charts.',
     criterionHeading: 'Criterion',
     baselinePlaceholder: 'How it was measured',
-    cueLevelHint: 'Optional. Only trials with this much help or less count.',
+    cueLevelHint:
+      'Optional. Only trials recorded at this level, or with less help, count toward the criterion.',
     sessionCountHint:
       'Sessions at target before the goal is ready to mark met.',
     added: 'Goal added',

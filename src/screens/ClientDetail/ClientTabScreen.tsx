@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactNode} from 'react';
-import {useWindowDimensions} from 'react-native';
+import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
 import {IconButton} from '@components/IconButton';
 import {Screen, type ScreenProps} from '@components/screen/Screen';
 import {joinDetails} from '@helpers/text';
@@ -13,6 +13,7 @@ import {
   useClient,
   type Client,
 } from '@modules/clients';
+import {spacing} from '@styles/tokens';
 import {ClientIdentity} from './ClientIdentity';
 import {ClientMenu} from './ClientMenu';
 import {ClientProfileSheet} from './ClientProfileSheet';
@@ -29,8 +30,9 @@ interface ClientTabScreenProps extends Pick<ScreenProps, 'layout' | 'footer'> {
 /** The frame of each client tab: the client's identity above the tab's content. */
 export function ClientTabScreen({
   clientId,
+  layout = 'scroll',
+  footer,
   children,
-  ...screenProps
 }: ClientTabScreenProps): ReactNode {
   const navigation = useNavigation();
   const client = useClient(clientId);
@@ -42,6 +44,8 @@ export function ClientTabScreen({
   }
 
   const isCompact = height / fontScale < MIN_FULL_HEADER_HEIGHT;
+  // Where there is room, the identity and precautions do not scroll with the content.
+  const isPinnedAboveScroll = layout === 'scroll' && !isCompact;
   const details = joinDetails([
     describeClient(client, today),
     client.status === 'discharged'
@@ -52,7 +56,8 @@ export function ClientTabScreen({
 
   return (
     <Screen
-      {...screenProps}
+      layout={isPinnedAboveScroll ? 'fixed' : layout}
+      footer={footer}
       {...(isCompact && {title: formatClientName(client), subtitle: details})}
       actions={
         <>
@@ -68,11 +73,20 @@ export function ClientTabScreen({
       {client.precautions !== '' && (
         <PrecautionsNotice
           precautions={client.precautions}
-          numberOfLines={isCompact && screenProps.layout === 'fixed' ? 1 : 3}
+          numberOfLines={isCompact && layout === 'fixed' ? 1 : 2}
           onPress={openProfile}
         />
       )}
-      {children(client)}
+      {isPinnedAboveScroll ? (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          style={styles.scroll}
+          contentContainerStyle={styles.content}>
+          {children(client)}
+        </ScrollView>
+      ) : (
+        children(client)
+      )}
       {isProfileOpen && (
         <ClientProfileSheet
           client={client}
@@ -82,3 +96,8 @@ export function ClientTabScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  scroll: {marginHorizontal: -spacing.lg, marginTop: -spacing.xs},
+  content: {gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs},
+});

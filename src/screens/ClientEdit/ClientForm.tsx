@@ -9,6 +9,7 @@ import {useDiscardPrompt} from '@hooks/useDiscardPrompt';
 import {useFormSubmit} from '@hooks/useFormSubmit';
 import {useAppDispatch, useAppSelector} from '@hooks/useStore';
 import {clientStrings} from '@locales/clients';
+import {commonStrings} from '@locales/common';
 import {
   applyClientForm,
   clientFormSchema,
@@ -66,8 +67,10 @@ export function ClientForm({
       }
       await dispatch(saveClient(editedClient));
       allowRemoval();
+      showSnackbar({
+        message: isNew ? strings.added(name) : commonStrings.saved,
+      });
       if (isAddingAnother) {
-        showSnackbar({message: strings.added(name)});
         onAddAnother(editedClient);
       } else {
         onDone();

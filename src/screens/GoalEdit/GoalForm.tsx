@@ -12,6 +12,7 @@ import {useDiscardPrompt} from '@hooks/useDiscardPrompt';
 import {useFormSubmit} from '@hooks/useFormSubmit';
 import {useAppDispatch} from '@hooks/useStore';
 import {clinicalTerms} from '@locales/clinicalTerms';
+import {commonStrings} from '@locales/common';
 import {goalStrings} from '@locales/goals';
 import {formatClientName, type Client} from '@modules/clients';
 import {
@@ -56,9 +57,7 @@ export function GoalForm({
     form.handleSubmit,
     async (output, onSaved: () => void) => {
       await dispatch(saveGoalForm({...goal, clientId: client.id}, output));
-      if (isNew) {
-        showSnackbar({message: strings.added});
-      }
+      showSnackbar({message: isNew ? strings.added : commonStrings.saved});
       allowRemoval();
       onSaved();
     },

@@ -21,10 +21,10 @@ export function fillSegments(
   const tokenValues: Record<string, string> = {
     ...values.placeholders,
     client: firstName,
-    accuracy: String(values.targetPct),
+    accuracy: `${values.targetPct || BLANK_VALUE}%`,
     cue: strings.cuePhrases[values.targetCueLevel],
     sessions: strings.sessionPhrase(
-      String(values.requiredSessionCount) || BLANK_VALUE,
+      String(values.requiredSessionCount || BLANK_VALUE),
     ),
   };
   // With a capture group, split() puts the token names at the odd indexes.

@@ -1,7 +1,7 @@
 import {useLazyModule} from '@hooks/useLazyModule';
 import type {GoalTemplate} from '../types';
 
-export function loadGoalCatalog(): Promise<{GOAL_TEMPLATES: GoalTemplate[]}> {
+function loadGoalCatalog(): Promise<{GOAL_TEMPLATES: GoalTemplate[]}> {
   return import('../catalog');
 }
 
