@@ -7,6 +7,7 @@ export function createBrowserAlarm(): Alarm {
       const context = new AudioContext();
       const oscillator = new OscillatorNode(context, {frequency: 660});
       oscillator.connect(context.destination);
+      oscillator.onended = () => context.close();
       oscillator.start();
       oscillator.stop(0.3);
     },

@@ -22,26 +22,26 @@ export const ddkStrings = {
       syllables: '/pətəkə/',
     },
   },
+  instructions: (unit: string): string =>
+    `Type a count and a time, or start the timer and tap once for each ${unit}.`,
   seconds: 'Seconds',
   invalidCount: (maximum: number): string =>
     `Enter a whole number from 1 to ${maximum}.`,
   invalidSeconds: (maximum: number): string =>
-    `Enter a time above 0, and ${maximum} seconds or less.`,
+    `Enter more than 0 and up to ${maximum} seconds.`,
   rate: 'Rate',
   clear: 'Clear count and time',
   tapping: {
     start: 'Start timer',
     stop: 'Stop timer',
     undo: 'Undo last tap',
-    idleHint: (unit: string): string =>
-      `Or start the timer, then tap here for each ${unit}`,
     tap: (unit: string): string => `Tap for each ${unit}`,
     limitReached: (maximum: number): string =>
       `The timer stopped at ${maximum} seconds. The time shown is that of your last tap.`,
   },
   secondsValue: (seconds: string | number): string => `${seconds} s`,
   comparison: {
-    title: 'Compared with age',
+    title: 'Client and age norm',
     age: 'Age in years',
     invalidAge: (maximum: number): string =>
       `Enter whole years, up to ${maximum}.`,

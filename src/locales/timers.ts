@@ -72,6 +72,8 @@ export const countdownStrings = {
   extend: {label: '+1 min', accessibilityLabel: 'Add 1 minute'},
   close: 'Close countdown',
   open: 'Open countdown',
+  clear: 'Clear finished countdown',
+  clearHint: 'Tap to clear',
   enterFullScreen: 'Full screen',
   exitFullScreen: 'Exit full screen',
   custom: 'Custom',
@@ -97,18 +99,19 @@ export const countdownStrings = {
   problemTitle: 'Timer needs attention',
   notificationProblems: {
     permissionDenied: {
-      title: 'No alert while the phone is locked',
-      message: 'Notifications are off. Keep Tallylark open, or turn them on.',
+      title: 'No alert while locked',
+      message: 'Notifications are off, so keep Tallylark open.',
     },
     exactAlarmDenied: {
-      title: 'The alert may be late while locked',
-      message: 'Keep Tallylark open, or allow “Alarms & reminders”.',
+      title: 'Alert may be late while locked',
+      message: '“Alarms & reminders” is off, so keep Tallylark open.',
     },
     updateFailed: {
       title: 'Couldn’t update the lock-screen alert',
       message: 'Keep Tallylark open to be alerted on time.',
     },
   },
+  turnOn: {label: 'Turn on', accessibilityLabel: 'Turn on in settings'},
   openSettingsFailed:
     'Couldn’t open the settings. Find Tallylark in the phone’s Settings app.',
   soundFailed: {

@@ -30,7 +30,7 @@ export function HeaderTimers(): ReactNode {
   return (
     <Row gap="xs" isWrapping style={styles.pills}>
       <CountdownPill
-        onPress={() => navigation.navigate('CountdownFullScreen')}
+        onOpen={() => navigation.navigate('CountdownFullScreen')}
       />
       {sheet && (
         <StopwatchPill

@@ -3,15 +3,38 @@ import type {Conditions} from '../../dev/previewConditions';
 
 export function createFakeNotifications(conditions: Conditions) {
   const pressListeners = new Set<() => void>();
+  let hasRequestedPermission = false;
+
+  function getPermission() {
+    if (!hasRequestedPermission) {
+      return 'undetermined';
+    }
+    return conditions.has('notificationsDenied') ? 'denied' : 'granted';
+  }
+
   const getAccess = async () => ({
-    permission: conditions.has('notificationsDenied') ? 'denied' : 'granted',
+    permission: getPermission(),
     isExactAlarmAllowed: !conditions.has('exactAlarmsDenied'),
   });
   const notifications = {
     scheduled: null as CountdownNotification | null,
+    deliveredCount: 0,
+    /** What the system does while the app is in the background or not running. */
+    deliverDueNotification() {
+      if (
+        notifications.scheduled &&
+        notifications.scheduled.fireAt <= Date.now()
+      ) {
+        notifications.scheduled = null;
+        notifications.deliveredCount += getPermission() === 'granted' ? 1 : 0;
+      }
+    },
     pressNotification: () => pressListeners.forEach(listener => listener()),
     getAccess: jest.fn(getAccess),
-    requestPermission: jest.fn(getAccess),
+    requestPermission: jest.fn(() => {
+      hasRequestedPermission = true;
+      return getAccess();
+    }),
     async schedule(notification: CountdownNotification) {
       if (notification.fireAt <= Date.now()) {
         throw new RangeError(

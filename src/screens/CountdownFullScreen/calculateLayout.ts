@@ -29,17 +29,24 @@ export function calculateLayout(
     : Math.min(width, displayHeight * 0.68);
   const textWidth = isLandscape ? width - diskDiameter - spacing.xl : width;
   const textHeight = isLandscape ? displayHeight : displayHeight - diskDiameter;
-  const text =
-    status === 'finished' ? countdownStrings.finished : formatClock(totalMs);
-  const fontSize = Math.floor(
-    Math.min(
-      textWidth / (text.length * CHARACTER_WIDTH_EM),
-      textHeight / LINE_HEIGHT_EM,
-    ),
-  );
+  const fitFontSize = (text: string): number =>
+    Math.floor(
+      Math.min(
+        textWidth / (text.length * CHARACTER_WIDTH_EM),
+        textHeight / LINE_HEIGHT_EM,
+      ),
+    );
+  const clockFontSize = fitFontSize(formatClock(totalMs));
   return {
     isLandscape,
     diskDiameter,
-    digitsStyle: {fontSize, lineHeight: fontSize * LINE_HEIGHT_EM},
+    digitsStyle: {
+      fontSize:
+        status === 'finished'
+          ? fitFontSize(countdownStrings.finished)
+          : clockFontSize,
+      // The same in every status, so that the disk does not move at expiry.
+      lineHeight: clockFontSize * LINE_HEIGHT_EM,
+    },
   };
 }

@@ -1,6 +1,6 @@
-import {useState, type ReactNode} from 'react';
+import {useRef, useState, type ReactNode} from 'react';
 import {ddkStrings} from '@locales/ddk';
-import {createDdkDraftKind} from '@modules/ddk';
+import {createDdkDraftKind, type DdkDraft} from '@modules/ddk';
 import {SampleGate, useOpenDraft} from '@modules/samples';
 import type {StackScreenProps} from '@navigation/types';
 import {DdkForm} from './DdkForm';
@@ -10,7 +10,10 @@ export function DdkCalculatorScreen({
   navigation,
   route,
 }: StackScreenProps<'DdkCalculator'>): ReactNode {
-  const [draftKind, setDraftKind] = useState(createDdkDraftKind);
+  const latestDraft = useRef<DdkDraft>(undefined);
+  const [draftKind] = useState(() =>
+    createDdkDraftKind(() => latestDraft.current),
+  );
   const query = useOpenDraft(draftKind, route.params);
   return (
     <SampleGate title={ddkStrings.title} query={query}>
@@ -23,9 +26,8 @@ export function DdkCalculatorScreen({
           onResumeOther={clientId =>
             navigation.replace('DdkCalculator', {clientId})
           }
-          onSaved={(savedDraft, clientId) => {
-            setDraftKind(createDdkDraftKind(savedDraft));
-            navigation.setParams({clientId});
+          onDraftChange={changedDraft => {
+            latestDraft.current = changedDraft;
           }}
         />
       )}

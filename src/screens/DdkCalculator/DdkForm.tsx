@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {useEffect, type ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {Row} from '@components/Row';
 import {Screen} from '@components/screen/Screen';
@@ -30,7 +30,7 @@ interface DdkFormProps {
   /** A client's unfinished count, offered when no client was asked for. */
   otherDraft?: DdkDraft;
   onResumeOther: (clientId: string) => void;
-  onSaved: (draft: DdkDraft, clientId: string) => void;
+  onDraftChange: (draft: DdkDraft) => void;
 }
 
 export function DdkForm({
@@ -38,13 +38,14 @@ export function DdkForm({
   initialDraft,
   otherDraft,
   onResumeOther,
-  onSaved,
+  onDraftChange,
 }: DdkFormProps): ReactNode {
   const store = useDraftStore(draftKind, initialDraft);
   const draft = useStoreValue(store, state => state);
   const tapCounter = useTapCounter(store);
   const client = useClient(draft.clientId);
   const measurement = parseMeasurement(draft);
+  useEffect(() => onDraftChange(draft), [draft, onDraftChange]);
 
   async function saveResult({id: clientId}: Client): Promise<void> {
     if (measurement) {
@@ -52,10 +53,10 @@ export function DdkForm({
         {id: draft.id, clientId, date: draft.date},
         measurement,
       );
+      onDraftChange({...draft, clientId});
       await store.close(transaction =>
         ddkResultTable.save(transaction, [result]),
       );
-      onSaved(draft, clientId);
     }
   }
 

@@ -1,35 +1,24 @@
 import type {ReactNode} from 'react';
-import {useConfirmation} from '@components/feedback/FeedbackContext';
 import {IconButton} from '@components/IconButton';
 import {IconTile} from '@components/IconTile';
 import {ListRow} from '@components/ListRow';
 import {formatShortDate} from '@helpers/dateFormats';
 import {joinDetails} from '@helpers/text';
-import {useAsyncAction} from '@hooks/useAsyncAction';
 import {useAppDispatch} from '@hooks/useStore';
 import {useToday} from '@hooks/useToday';
-import {commonStrings} from '@locales/common';
 import {ddkStrings as strings} from '@locales/ddk';
+import {useDestructiveAction} from '@modules/samples';
 import {formatDdkRate} from '../helpers/rate';
 import {deleteDdkResult} from '../thunks';
 import type {DdkResult} from '../types';
 
 export function DdkResultRow({result}: {result: DdkResult}): ReactNode {
   const dispatch = useAppDispatch();
-  const requestConfirmation = useConfirmation();
   const dateText = formatShortDate(result.date, useToday());
   const task = strings.tasks[result.task];
-  const deleteAction = useAsyncAction(async () => {
-    if (
-      await requestConfirmation({
-        ...strings.deletePrompt,
-        confirmLabel: commonStrings.delete,
-        isDestructive: true,
-      })
-    ) {
-      await dispatch(deleteDdkResult(result.id));
-    }
-  }, commonStrings.deleteFailed);
+  const confirmDelete = useDestructiveAction(strings.deletePrompt, () =>
+    dispatch(deleteDdkResult(result.id)),
+  );
 
   return (
     <ListRow
@@ -46,7 +35,7 @@ export function DdkResultRow({result}: {result: DdkResult}): ReactNode {
         <IconButton
           icon="trash-can-outline"
           label={strings.deleteResult(task.syllables, dateText)}
-          onPress={deleteAction.run}
+          onPress={confirmDelete}
         />
       }
     />

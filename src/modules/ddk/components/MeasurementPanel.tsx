@@ -1,5 +1,6 @@
 import {useRef, type ReactNode} from 'react';
 import {StyleSheet, type TextInput} from 'react-native';
+import {AppText} from '@components/AppText';
 import {Button} from '@components/Button';
 import {TextField} from '@components/fields/TextField';
 import {IconButton} from '@components/IconButton';
@@ -33,6 +34,9 @@ export function MeasurementPanel({
   };
   return (
     <Panel>
+      <AppText variant="bodySmall" color="onSurfaceVariant">
+        {strings.instructions(strings.tasks[draft.task].unit)}
+      </AppText>
       <Row gap="md" isWrapping style={styles.fields}>
         <TextField
           {...fieldProps}
@@ -56,7 +60,8 @@ export function MeasurementPanel({
           onChangeText={secondsText => onChange({secondsText})}
         />
       </Row>
-      <TapPad draft={draft} tapCounter={tapCounter} />
+      {/* The pad opens where the start button was, under the finger. */}
+      {isRunning && <TapPad draft={draft} tapCounter={tapCounter} />}
       <Row>
         <Button
           label={isRunning ? strings.tapping.stop : strings.tapping.start}

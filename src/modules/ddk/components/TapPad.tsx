@@ -1,7 +1,5 @@
 import type {ReactNode} from 'react';
-import {View} from 'react-native';
 import {AppText} from '@components/AppText';
-import {Icon} from '@components/Icon';
 import {Touchable} from '@components/Touchable';
 import {ddkStrings} from '@locales/ddk';
 import {createThemedStyles} from '@styles/theme';
@@ -21,25 +19,11 @@ export function TapPad({
 }: TapPadProps): ReactNode {
   const styles = useStyles();
   const {unit} = ddkStrings.tasks[draft.task];
-  if (!stopwatch.isRunning) {
-    return (
-      <View style={styles.pad}>
-        <Icon name="gesture-tap" size={32} color="onSurfaceVariant" />
-        <AppText
-          variant="bodySmall"
-          color="onSurfaceVariant"
-          isCentered
-          maxFontSizeMultiplier={1.2}>
-          {ddkStrings.tapping.idleHint(unit)}
-        </AppText>
-      </View>
-    );
-  }
   return (
     <Touchable
       aria-label={ddkStrings.tapping.tap(unit)}
       onPress={addTap}
-      style={[styles.pad, styles.activePad]}>
+      style={styles.pad}>
       <AppText variant="clockSmall" color="onPrimary" isTabular>
         {draft.countText || '0'}
       </AppText>
@@ -53,13 +37,12 @@ export function TapPad({
 
 const useStyles = createThemedStyles(colors => ({
   pad: {
-    minHeight: 128,
+    minHeight: 160,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xxs,
     paddingHorizontal: spacing.xl,
     borderRadius: radius.panel,
-    backgroundColor: colors.background,
+    backgroundColor: colors.primary,
   },
-  activePad: {backgroundColor: colors.primary},
 }));

@@ -35,17 +35,22 @@ const FIELD_SCHEMAS: Record<TextField, z.ZodType<number | null, string>> = {
   }),
 };
 
-/** What a new draft takes over from the result saved before it. */
-export type DdkDraftDefaults = Pick<DdkDraft, 'task' | 'ageText'>;
-
 export const EMPTY_MEASUREMENT = {countText: '', secondsText: ''};
 
+/** A new draft keeps the client, the task and the age of `getPreviousDraft()`. */
 export function createDdkDraftKind(
-  {task, ageText}: DdkDraftDefaults = {task: 'AMR_pa', ageText: ''},
+  getPreviousDraft: () => DdkDraft | undefined,
 ): DraftKind<DdkDraft> {
   return {
     name: 'ddk',
-    createDraft: fields => ({...fields, ...EMPTY_MEASUREMENT, task, ageText}),
+    createDraft(fields) {
+      const {
+        clientId = fields.clientId,
+        task = 'AMR_pa',
+        ageText = '',
+      } = getPreviousDraft() ?? {};
+      return {...fields, ...EMPTY_MEASUREMENT, clientId, task, ageText};
+    },
     isEmpty: ({countText, secondsText}) => !countText && !secondsText,
   };
 }

@@ -2,7 +2,6 @@ import type {ReactNode} from 'react';
 import {Banner} from '@components/Banner';
 import {useAsyncAction} from '@hooks/useAsyncAction';
 import {useAppSelector} from '@hooks/useStore';
-import {commonStrings} from '@locales/common';
 import {countdownStrings as strings} from '@locales/timers';
 import {useServices} from '@services/ServicesContext';
 import {selectTimerFlags, selectTimers} from '../slice';
@@ -29,7 +28,7 @@ export function CountdownNotice(): ReactNode {
           action={
             notificationProblem === 'updateFailed'
               ? undefined
-              : {label: commonStrings.openSettings, onPress: settingsAction.run}
+              : {...strings.turnOn, onPress: settingsAction.run}
           }
         />
       )}

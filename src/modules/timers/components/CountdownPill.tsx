@@ -1,30 +1,41 @@
 import type {ReactNode} from 'react';
-import {useAppSelector} from '@hooks/useStore';
+import type {AppTextProps} from '@components/AppText';
 import {countdownStrings as strings} from '@locales/timers';
 import {TONES} from '@styles/colors';
 import {describeCountdown} from '../helpers/describeCountdown';
-import {selectCountdown} from '../slice';
+import {useCountdown} from '../hooks/useCountdown';
 import {CountdownDigits} from './CountdownDigits';
 import {TimerPill} from './TimerPill';
 
-/** Renders nothing while the countdown is idle. */
-export function CountdownPill({onPress}: {onPress: () => void}): ReactNode {
-  const countdown = useAppSelector(selectCountdown);
+/** Renders nothing while the countdown is idle. After expiry, a press clears it. */
+export function CountdownPill({onOpen}: {onOpen: () => void}): ReactNode {
+  const {countdown, stop} = useCountdown();
   if (countdown.status === 'idle') {
     return null;
   }
-  const isFinished = countdown.status === 'finished';
-  return (
+  const pillProps = {
+    accessibilityText: describeCountdown(countdown),
+    renderDigits: (textProps: AppTextProps) => (
+      <CountdownDigits countdown={countdown} {...textProps} />
+    ),
+  };
+  return countdown.status === 'finished' ? (
     <TimerPill
-      icon={isFinished ? 'bell-ring-outline' : 'timer-sand'}
-      colorPair={isFinished ? TONES.success : TONES.primary}
+      {...pillProps}
+      icon="bell-ring-outline"
+      colorPair={TONES.success}
+      caption={strings.clearHint}
+      accessibilityLabel={strings.clear}
+      onPress={stop}
+    />
+  ) : (
+    <TimerPill
+      {...pillProps}
+      icon="timer-sand"
+      colorPair={TONES.primary}
       caption={countdown.status === 'paused' ? strings.paused : undefined}
       accessibilityLabel={strings.open}
-      accessibilityText={describeCountdown(countdown)}
-      renderDigits={textProps => (
-        <CountdownDigits countdown={countdown} {...textProps} />
-      )}
-      onPress={onPress}
+      onPress={onOpen}
     />
   );
 }

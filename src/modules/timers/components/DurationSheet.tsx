@@ -1,5 +1,5 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import type {PropsWithChildren, ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {useForm} from 'react-hook-form';
 import {AppText} from '@components/AppText';
 import {Button} from '@components/Button';
@@ -13,7 +13,7 @@ import {
 } from '../helpers/durationForm';
 import {DurationBox} from './DurationBox';
 
-interface DurationSheetProps extends PropsWithChildren {
+interface DurationSheetProps {
   title: string;
   initialMs: number;
   minMs?: number;
@@ -23,7 +23,6 @@ interface DurationSheetProps extends PropsWithChildren {
   onDismiss: () => void;
 }
 
-/** `children` go below the boxes. */
 export function DurationSheet({
   title,
   initialMs,
@@ -31,13 +30,13 @@ export function DurationSheet({
   maxMs,
   onConfirm,
   onDismiss,
-  children,
 }: DurationSheetProps): ReactNode {
   const {control, handleSubmit, formState} = useForm({
     defaultValues: toDurationFormValues(initialMs),
     resolver: zodResolver(createDurationSchema(minMs, maxMs)),
     // The range error depends on all three fields, and a change revalidates only one.
     reValidateMode: 'onSubmit',
+    shouldFocusError: false,
   });
   const errorMessage = formState.errors.minutes?.message;
   const submitDuration = handleSubmit(({durationMs}) => {
@@ -67,7 +66,6 @@ export function DurationSheet({
           {errorMessage}
         </AppText>
       ) : null}
-      {children}
     </BottomSheet>
   );
 }
