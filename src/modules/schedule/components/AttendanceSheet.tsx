@@ -9,10 +9,9 @@ import {joinDetails} from '@helpers/text';
 import {clinicalTerms} from '@locales/clinicalTerms';
 import {scheduleStrings as strings} from '@locales/schedule';
 import {ClientAvatar, formatClientName, type Client} from '@modules/clients';
-import {MissedSessionSheet} from '@modules/sessions';
+import {MissedSessionSheet, useLogMissedSession} from '@modules/sessions';
 import {formatEntryTitle} from '../helpers/entryLabels';
 import {formatStartTime} from '../helpers/entryTimes';
-import {useLogMissedSession} from '../hooks/useLogMissedSession';
 import type {AgendaItem, Visit} from '../types';
 
 interface AttendanceSheetProps {

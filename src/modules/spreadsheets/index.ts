@@ -1,0 +1,15 @@
+export {ColumnsSheet} from './components/ColumnsSheet';
+export {DomainSheet} from './components/DomainSheet';
+export {ExportFields} from './components/ExportFields';
+export {ImportOptionsPanel} from './components/ImportOptionsPanel';
+export {ImportPlanList} from './components/ImportPlanList';
+export {ImportSummaryPanel} from './components/ImportSummaryPanel';
+export {PasteSheet} from './components/PasteSheet';
+export {exportFormSchema, toExportRequest} from './exporting/exportForm';
+export type {ExportFormValues} from './exporting/exportForm';
+export {useImportReview} from './hooks/useImportReview';
+export {useSheetReading} from './hooks/useSheetReading';
+export {findBestSheetIndex, hasNameColumn} from './importing/detectLayout';
+export {readPastedText} from './reading/readPastedText';
+export * from './thunks';
+export type {ImportedGoal, ImportSource, Sheet} from './types';
