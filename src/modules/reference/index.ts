@@ -1,5 +1,5 @@
 export * from './categoryIcons';
 export * from './components/TopicMatchRow';
-export * from './components/TopicRow';
+export * from './components/TopicListPanel';
 export * from './hooks/lazyContent';
 export * from './types';

@@ -1,24 +1,19 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo, type ReactNode} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
-import {Panel} from '@components/Panel';
 import {Row} from '@components/Row';
-import {RowList} from '@components/RowList';
 import {SectionHeading} from '@components/SectionHeading';
-import {QueryView} from '@components/states/QueryView';
 import {libraryStrings as strings} from '@locales/library';
 import {
   CATEGORY_ICONS,
   REFERENCE_CATEGORIES,
-  TopicRow,
-  useReferenceContent,
+  TopicListPanel,
 } from '@modules/reference';
 import {ToolTile} from '@screens/Tools/ToolTile';
 import {spacing} from '@styles/tokens';
 
 export const LibraryIndex = memo(function LibraryIndexContent(): ReactNode {
   const navigation = useNavigation();
-  const content = useReferenceContent();
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
@@ -40,17 +35,7 @@ export const LibraryIndex = memo(function LibraryIndexContent(): ReactNode {
         />
       </Row>
       <SectionHeading title={strings.quickLookup} />
-      <QueryView query={content}>
-        {({TOPICS}) => (
-          <Panel isList>
-            <RowList>
-              {TOPICS.filter(topic => topic.isFeatured).map(topic => (
-                <TopicRow key={topic.id} topic={topic} />
-              ))}
-            </RowList>
-          </Panel>
-        )}
-      </QueryView>
+      <TopicListPanel isListed={topic => topic.isFeatured === true} />
     </ScrollView>
   );
 });

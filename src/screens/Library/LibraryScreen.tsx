@@ -1,7 +1,7 @@
 import {useDeferredValue, useState, type ReactNode} from 'react';
 import {SearchField} from '@components/fields/SearchField';
 import {Screen} from '@components/screen/Screen';
-import {QueryView} from '@components/states/QueryView';
+import {LoadingState} from '@components/states/LoadingState';
 import {commonStrings} from '@locales/common';
 import {libraryStrings} from '@locales/library';
 import {useTopicSearch} from '@modules/reference';
@@ -10,27 +10,28 @@ import {SearchResults} from './SearchResults';
 
 export function LibraryScreen(): ReactNode {
   const [query, setQuery] = useState('');
-  const [wasSearchFocused, setWasSearchFocused] = useState(false);
   const deferredQuery = useDeferredValue(query.trim());
-  // The index is built while the keyboard opens.
-  const topicSearch = useTopicSearch(wasSearchFocused || query !== '');
+  const searchTopics = useTopicSearch();
+
+  function renderContent(): ReactNode {
+    if (deferredQuery === '') {
+      return <LibraryIndex />;
+    }
+    return searchTopics ? (
+      <SearchResults query={deferredQuery} searchTopics={searchTopics} />
+    ) : (
+      <LoadingState />
+    );
+  }
+
   return (
     <Screen isRoot title={commonStrings.tabs.Library} layout="fixed">
       <SearchField
         label={libraryStrings.searchLabel}
         value={query}
         onChangeText={setQuery}
-        onFocus={() => setWasSearchFocused(true)}
       />
-      {deferredQuery === '' ? (
-        <LibraryIndex />
-      ) : (
-        <QueryView query={topicSearch}>
-          {searchTopics => (
-            <SearchResults query={deferredQuery} searchTopics={searchTopics} />
-          )}
-        </QueryView>
-      )}
+      {renderContent()}
     </Screen>
   );
 }

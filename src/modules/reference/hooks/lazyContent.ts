@@ -1,15 +1,35 @@
-import {createLazyHook} from './createLazyHook';
+import {useLazyModule} from '@hooks/useLazyModule';
+import type {SearchTopics} from '../types';
 
-export const useReferenceContent = createLazyHook(() => import('../content'));
+type Content = typeof import('../content');
+type Renderer = typeof import('../components/TopicSections');
 
-export const useTopicRenderer = createLazyHook(
-  () => import('../components/TopicSections'),
-);
+let searchPromise: Promise<{searchTopics: SearchTopics}> | undefined;
 
-export const useTopicSearch = createLazyHook(async () => {
-  const [{TOPICS}, {createTopicSearch}] = await Promise.all([
-    import('../content'),
-    import('../helpers/createTopicSearch'),
-  ]);
-  return createTopicSearch(TOPICS);
-});
+const loadContent = (): Promise<Content> => import('../content');
+const loadRenderer = (): Promise<Renderer> =>
+  import('../components/TopicSections');
+
+async function buildSearch(): Promise<{searchTopics: SearchTopics}> {
+  const {TOPICS} = await loadContent();
+  const {createTopicSearch} = await import('../helpers/createTopicSearch');
+  return {searchTopics: await createTopicSearch(TOPICS)};
+}
+
+function loadSearch(): Promise<{searchTopics: SearchTopics}> {
+  searchPromise ??= buildSearch();
+  return searchPromise;
+}
+
+export function useReferenceContent(): Content | undefined {
+  return useLazyModule(loadContent);
+}
+
+export function useTopicRenderer(): Renderer | undefined {
+  return useLazyModule(loadRenderer);
+}
+
+/** Builds the index once, on first use. Undefined until it is complete. */
+export function useTopicSearch(): SearchTopics | undefined {
+  return useLazyModule(loadSearch)?.searchTopics;
+}
