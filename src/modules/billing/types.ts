@@ -5,8 +5,8 @@ import type {DisorderArea} from '@modules/sessions';
 export const BILLING_CATEGORIES = [
   'treatment',
   'evaluation',
-  'dysphagia',
   'fluency',
+  'dysphagia',
   'voice',
   'aac',
   'cognition',

@@ -42,7 +42,6 @@ export function MinutesFields({editor}: {editor: MinutesEditor}): ReactNode {
               suffix={strings.outOfMinutes(editor.sessionMinutes)}
               keyboardType="number-pad"
               returnKeyType="done"
-              selectTextOnFocus
               value={editor.input[area]}
               errorMessage={editor.fieldErrors[area]}
               onFocus={editor.beginTyping}
