@@ -25,6 +25,7 @@ export function PreviewDesk(): ReactNode {
         <h2>Data</h2>
         <a href="/">Sample caseload</a>
         <a href="/?scenario=empty">Fresh install</a>
+        <a href="/?fontScale=2">Sample caseload, text at 200%</a>
         <button onClick={() => frame.current?.contentWindow?.location.reload()}>
           Kill and reopen the app
         </button>

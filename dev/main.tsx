@@ -1,5 +1,6 @@
 import {createRoot} from 'react-dom/client';
 import {App} from '../src/App';
+import {simulateFontScale} from './browser/simulateFontScale';
 import {createPreviewServices} from './createPreviewServices';
 import {loadFonts} from './loadFonts';
 import {PreviewDesk} from './PreviewDesk';
@@ -7,15 +8,19 @@ import {PreviewDesk} from './PreviewDesk';
 const MIN_DESK_WIDTH = 900;
 
 async function renderPreview(): Promise<void> {
-  const root = createRoot(document.getElementById('root')!);
+  const container = document.getElementById('root')!;
+  const root = createRoot(container);
+  const parameters = new URLSearchParams(window.location.search);
   await loadFonts();
   if (window.innerWidth >= MIN_DESK_WIDTH) {
     root.render(<PreviewDesk />);
     return;
   }
-  const services = await createPreviewServices(
-    new URLSearchParams(window.location.search),
-  );
+  const fontScale = Number(parameters.get('fontScale') ?? 1);
+  if (fontScale !== 1) {
+    simulateFontScale(container, fontScale);
+  }
+  const services = await createPreviewServices(parameters);
   performance.mark('app-start');
   root.render(<App services={services} />);
 }

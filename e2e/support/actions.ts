@@ -1,10 +1,12 @@
 import type {Locator, Page} from '@playwright/test';
 import type {PreviewCondition} from '../../dev/previewConditions';
+import {test} from './test';
 
 /** A Monday morning, on which the sample caseload has a full schedule. */
 export const DEFAULT_TIME = '2027-01-11T09:15:00-05:00';
 
 const PHONE_INSETS = {top: 47, bottom: 34};
+const SMALL_PHONE_INSETS = {top: 20, bottom: 0};
 
 interface OpenAppOptions {
   scenario?: 'sample' | 'empty' | 'typical' | 'large';
@@ -21,12 +23,16 @@ export async function openApp(
     time = DEFAULT_TIME,
   }: OpenAppOptions = {},
 ) {
+  const projectName = test.info().project.name;
+  const fontScale = projectName === 'large-text' ? 2 : 1;
   const session = await page.context().newCDPSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', {
-    insets: PHONE_INSETS,
+    insets: projectName === 'small' ? SMALL_PHONE_INSETS : PHONE_INSETS,
   });
   await page.clock.install({time});
-  await page.goto(`/?scenario=${scenario}&conditions=${conditions.join(',')}`);
+  await page.goto(
+    `/?scenario=${scenario}&conditions=${conditions.join(',')}&fontScale=${fontScale}`,
+  );
 }
 
 /** Switches a simulated device condition while the app is running. */

@@ -1,6 +1,8 @@
 import type {Page} from '@playwright/test';
 import {getButton, openTab, pressButton} from './actions';
 
+const STORAGE_DELAY_MS = 1500;
+
 export async function startClientSession(page: Page, clientName: string) {
   await openTab(page, 'Caseload');
   await pressButton(page, `Start session, ${clientName}`);
@@ -19,4 +21,10 @@ export async function tallyResponses(
       `${mark === '+' ? 'Correct' : 'Incorrect'}, ${targetName}`,
     );
   }
+}
+
+/** Reloads once the preview has copied its last commit to IndexedDB, which a phone does not need. */
+export async function reloadApp(page: Page) {
+  await page.waitForTimeout(STORAGE_DELAY_MS);
+  await page.reload();
 }

@@ -49,6 +49,7 @@ export const dataSheetStrings = {
   targetPlaceholder: 'Such as “/l/ in words”',
   targetRequired: 'Enter a name for the target.',
   otherGoals: 'Or take a goal',
+  linkGoal: 'Link to a goal',
   renameTarget: 'Rename target',
   typeCounts: 'Type counts',
   correctCount: 'Correct',

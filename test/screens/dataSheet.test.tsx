@@ -308,3 +308,21 @@ it('keeps the screen awake only while the sheet is shown', async () => {
 
   expect(services.keepAwake.deactivate).toHaveBeenCalledTimes(1);
 });
+
+it('moves the tallies of a blank sheet to a goal of the assigned client', async () => {
+  await renderApp({clients: [maya], goals: [goalA]});
+  await openTab('Tools');
+  await pressButton(/^Data sheet/);
+  await tally('Correct, Target 1', 2);
+
+  await pressButton('Add target or client');
+  await pressButton('Assign to a client');
+  await pressButton('Maya Reyes');
+  await pressButton('Options, Target 1');
+  await pressButton('Link to a goal');
+  await pressButton('A');
+
+  expect(screen.getByRole('button', {name: 'Correct, A'})).toHaveTextContent(
+    /2$/,
+  );
+});

@@ -47,6 +47,8 @@ export function FeedbackProvider({children}: PropsWithChildren): ReactNode {
       },
       setSnackbarOffset,
       registerOverlay() {
+        // The snackbar would cover the bottom of the overlay.
+        setSnackbar(null);
         setOverlayCount(count => count + 1);
         return () => setOverlayCount(count => count - 1);
       },

@@ -123,3 +123,12 @@ export function selectMemberHasData(
     )
   );
 }
+
+export function selectTargetClientId(
+  state: RootState,
+  target: SheetTarget | undefined,
+): string | null | undefined {
+  return selectSheetMembers(state).find(
+    member => member.id === target?.memberId,
+  )?.clientId;
+}

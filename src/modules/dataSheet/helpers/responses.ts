@@ -1,7 +1,7 @@
 import {groupBy} from '@helpers/collections';
 import type {CueLevel} from '@modules/goals';
 import type {TrialCounts} from '@modules/sessions';
-import type {SheetTarget, TrialResponse} from '../types';
+import type {SessionDraft, SheetTarget, TrialResponse} from '../types';
 
 export interface CueLevelCounts extends TrialCounts {
   cueLevel: CueLevel | null;
@@ -36,4 +36,11 @@ export function countResultsByCueLevel(
   return [...latestFirst]
     .reverse()
     .map(([cueLevel, responses]) => ({cueLevel, ...countResults(responses)}));
+}
+
+export function hasResponses(
+  {responses}: SessionDraft,
+  target: SheetTarget,
+): boolean {
+  return responses.some(response => response.targetId === target.id);
 }

@@ -1,14 +1,15 @@
 import {useState, type ReactNode} from 'react';
 import {useStore} from 'react-redux';
 import {useConfirmation} from '@components/feedback/FeedbackContext';
-import type {SheetAction} from '@components/overlays/ActionSheet';
-import {useAppDispatch} from '@hooks/useStore';
+import {ActionSheet, type SheetAction} from '@components/overlays/ActionSheet';
+import {useAppDispatch, useAppSelector} from '@hooks/useStore';
 import {dataSheetStrings as strings} from '@locales/dataSheet';
+import {getGoalLabel, isGoalActive, selectClientGoals} from '@modules/goals';
 import type {RootState} from '@store/types';
 import {CountsSheet} from '../components/CountsSheet';
 import {TargetLabelSheet} from '../components/TargetLabelSheet';
-import {selectTargetResponses} from '../selectors';
-import {removeTarget, renameTarget} from '../thunks/targets';
+import {selectTargetClientId, selectTargetResponses} from '../selectors';
+import {linkTarget, removeTarget, renameTarget} from '../thunks/targets';
 import type {SheetTarget} from '../types';
 
 interface TargetActions {
@@ -23,7 +24,12 @@ export function useTargetActions(
   const dispatch = useAppDispatch();
   const store = useStore<RootState>();
   const requestConfirmation = useConfirmation();
-  const [sheetName, setSheetName] = useState<'counts' | 'rename' | null>(null);
+  const [sheetName, setSheetName] = useState<
+    'counts' | 'rename' | 'link' | null
+  >(null);
+  const activeGoals = useAppSelector(state =>
+    selectClientGoals(state, selectTargetClientId(state, target)),
+  ).filter(isGoalActive);
   if (target === undefined) {
     return {actions: [], openedSheet: null};
   }
@@ -45,8 +51,20 @@ export function useTargetActions(
     }
   };
 
+  const linkActions: SheetAction[] =
+    target.goalId === null && activeGoals.length > 0
+      ? [
+          {
+            label: strings.linkGoal,
+            icon: 'link-variant',
+            onPress: () => setSheetName('link'),
+          },
+        ]
+      : [];
+
   return {
     actions: [
+      ...linkActions,
       {
         label: strings.typeCounts,
         icon: 'numeric',
@@ -74,6 +92,17 @@ export function useTargetActions(
             title={strings.renameTarget}
             initialLabel={target.label}
             onSubmit={label => dispatch(renameTarget(target.id, label))}
+            onDismiss={closeSheet}
+          />
+        )}
+        {sheetName === 'link' && (
+          <ActionSheet
+            title={strings.linkGoal}
+            subtitle={target.label}
+            actions={activeGoals.map(goal => ({
+              label: getGoalLabel(goal),
+              onPress: () => dispatch(linkTarget(target.id, goal)),
+            }))}
             onDismiss={closeSheet}
           />
         )}

@@ -17,6 +17,7 @@ import {
   removeMembers,
   removeTargets,
 } from '../helpers/draftChanges';
+import {hasResponses} from '../helpers/responses';
 import {selectOpenSheet} from '../selectors';
 import type {SessionDraft, SheetMember, StartRequest} from '../types';
 import {changeDraft} from './persistence';
@@ -145,7 +146,7 @@ export function assignMember(memberId: string, clientId: string): AppThunk {
           target =>
             goalTargets.length > 0 &&
             target.label === dataSheetStrings.defaultTargetLabel &&
-            !draft.responses.some(response => response.targetId === target.id),
+            !hasResponses(draft, target),
         );
         return addTargets(
           changeMember(trimmedDraft, memberId, setup),

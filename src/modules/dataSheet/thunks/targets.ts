@@ -12,6 +12,7 @@ import {
   changeTarget,
   removeTargets,
 } from '../helpers/draftChanges';
+import {hasResponses} from '../helpers/responses';
 import type {SheetTarget} from '../types';
 import {changeDraft} from './persistence';
 
@@ -84,5 +85,19 @@ export function removeTarget(targetId: string): AppThunk {
 export function switchTarget({id, memberId}: SheetTarget): AppThunk {
   return changeDraft(draft =>
     changeMember(draft, memberId, {currentTargetId: id}),
+  );
+}
+
+/** Links a free-text target to `goal`. It replaces the goal's own target while that has no trials. */
+export function linkTarget(targetId: string, goal: Goal): AppThunk {
+  return changeDraft(draft =>
+    changeTarget(
+      removeTargets(
+        draft,
+        target => target.goalId === goal.id && !hasResponses(draft, target),
+      ),
+      targetId,
+      {goalId: goal.id, label: getGoalLabel(goal)},
+    ),
   );
 }
