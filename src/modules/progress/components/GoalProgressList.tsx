@@ -1,11 +1,11 @@
 import {
-  useDeferredValue,
   useMemo,
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
 import {Button} from '@components/Button';
 import {EmptyState} from '@components/states/EmptyState';
+import {useIsPainted} from '@hooks/useIsPainted';
 import {useAppSelector} from '@hooks/useStore';
 import {progressStrings as strings} from '@locales/progress';
 import {sessionStrings} from '@locales/sessions';
@@ -40,7 +40,7 @@ export function GoalProgressList({
   children,
 }: GoalProgressListProps): ReactNode {
   const goals = useAppSelector(state => selectClientGoals(state, client.id));
-  const hasRenderedFirstFrame = useDeferredValue(true, false);
+  const isPainted = useIsPainted();
   const entries = useMemo(
     () =>
       [
@@ -87,7 +87,7 @@ export function GoalProgressList({
       );
     }
     return entries
-      .slice(0, hasRenderedFirstFrame ? undefined : FIRST_FRAME_PANEL_COUNT)
+      .slice(0, isPainted ? undefined : FIRST_FRAME_PANEL_COUNT)
       .map(({goal, results, lastDate}) =>
         results.length > 0 ? (
           <GoalChartPanel key={goal.id} goal={goal} results={results} />
@@ -105,7 +105,7 @@ export function GoalProgressList({
   return (
     <>
       {renderGoals()}
-      {hasRenderedFirstFrame && children}
+      {isPainted && children}
     </>
   );
 }

@@ -5,7 +5,7 @@ import {useAppSelector} from '@hooks/useStore';
 import {sessionFormStrings as strings} from '@locales/sessionForm';
 import {ClientField, useClient, type Client} from '@modules/clients';
 import {selectGoalsByClientId} from '@modules/goals';
-import {findGoalByLabel} from '../../helpers/findGoalByLabel';
+import {findGoalByLabel} from '../../helpers/targetLinks';
 import type {Session} from '../../types';
 import type {SessionFormMethods} from './types';
 

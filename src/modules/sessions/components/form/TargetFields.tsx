@@ -13,6 +13,7 @@ import {CUE_LEVELS, getGoalLabel, type Goal} from '@modules/goals';
 import {layoutStyles} from '@styles/layoutStyles';
 import {spacing} from '@styles/tokens';
 import {formatAccuracy, poolTrialCounts} from '../../helpers/accuracy';
+import {getLinkedLabel} from '../../helpers/targetLinks';
 import {targetFormSchema} from '../../helpers/sessionFormSchema';
 import {BLANK_TARGET} from '../../helpers/sessionFormValues';
 import {OptionButton} from './OptionButton';
@@ -50,17 +51,10 @@ export function TargetFields({
     label: getGoalLabel(goal),
   }));
 
-  /** A label that was blank or came from a goal follows the chosen goal. */
   function changeGoal(goalId: string | null): void {
-    const goalOption = goalOptions.find(({value}) => value === goalId);
-    const isOwnLabel =
-      target.label.trim() !== '' &&
-      !goalOptions.some(({label}) => label === target.label);
-    if (goalOption && !isOwnLabel) {
-      setValue(`${path}.label`, goalOption.label, CHANGE_OPTIONS);
-      clearErrors(`${path}.label`);
-    }
     setValue(`${path}.goalId`, goalId, CHANGE_OPTIONS);
+    setValue(`${path}.label`, getLinkedLabel(target.label, goalId, goals), CHANGE_OPTIONS);
+    clearErrors(`${path}.label`);
   }
 
   function renderCountField(

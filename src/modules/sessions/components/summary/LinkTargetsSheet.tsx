@@ -9,7 +9,7 @@ import {sessionStrings} from '@locales/sessions';
 import type {Client} from '@modules/clients';
 import {getGoalLabel, type Goal} from '@modules/goals';
 import {formatTrialRatio} from '../../helpers/accuracy';
-import {findGoalByLabel} from '../../helpers/findGoalByLabel';
+import {findGoalByLabel, getLinkedLabel} from '../../helpers/targetLinks';
 import type {TrialTarget} from '../../types';
 
 const strings = sessionStrings.assignment;
@@ -56,7 +56,7 @@ export function LinkTargetsSheet({
       footer={
         <Button
           label={strings.confirm(client.firstName)}
-          onPress={() => onConfirm(linkedTargets)}
+          onPress={() => onConfirm(linkedTargets.map(target => ({...target, label: getLinkedLabel(target.label, target.goalId, goals)})))}
         />
       }>
       {linkedTargets.map(target => (
