@@ -48,33 +48,33 @@ export const progressStrings = {
     goal: (position: number, domain: string, text: string): string =>
       `Goal ${position} (${domain}): ${text}`,
     status: (status: string, metDate: string | null): string =>
-      `Current status: ${status}${metDate ? ` on ${metDate}` : ''}`,
-    baseline: (baseline: string): string => `Baseline: ${baseline}`,
+      `- Current status: ${status}${metDate ? ` on ${metDate}` : ''}`,
+    baseline: (baseline: string): string => `- Baseline: ${baseline}`,
     target: (criterion: string, sessionCount: number): string =>
-      `Target: ${criterion} in ${formatCount(sessionCount, 'session', 'consecutive sessions')}`,
-    noTrials: 'No trials were recorded in this period.',
+      `- Target: ${criterion} in ${formatCount(sessionCount, 'session', 'consecutive sessions')}`,
+    noTrials: '- No trials were recorded in this period.',
     onlyResult: (date: string, result: string): string =>
-      `Only result, ${date}: ${result}`,
+      `- Only result, ${date}: ${result}`,
     first: (date: string, result: string): string =>
-      `First, ${date}: ${result}`,
+      `- First, ${date}: ${result}`,
     latest: (date: string, result: string): string =>
-      `Latest, ${date}: ${result}`,
+      `- Latest, ${date}: ${result}`,
     pooled: (sessionCount: number, result: string): string =>
-      `Pooled over ${formatSessionCount(sessionCount)}: ${result}`,
+      `- Pooled over ${formatSessionCount(sessionCount)}: ${result}`,
     withoutCueLevel: (result: string): string =>
       `${result}, cue level not recorded`,
     sessionsAtTarget: (count: number): string =>
-      `Consecutive sessions at target at the end of the period: ${count}`,
+      `- Consecutive sessions at target at the end of the period: ${count}`,
     attendance: 'Attendance',
-    noSessions: 'No sessions were recorded in this period.',
+    noSessions: '- No sessions were recorded in this period.',
     attended: (count: number, makeUpCount: number): string =>
-      `Attended: ${formatSessionCount(count)}${
+      `- Attended: ${formatSessionCount(count)}${
         makeUpCount > 0
           ? `, including ${formatCount(makeUpCount, 'make-up')}`
           : ''
       }`,
-    missed: (count: number): string => `Missed: ${formatSessionCount(count)}`,
+    missed: (count: number): string => `- Missed: ${formatSessionCount(count)}`,
     minutes: (minutes: number): string =>
-      `Time in sessions: ${formatCount(minutes, 'minute')}`,
+      `- Time in sessions: ${formatCount(minutes, 'minute')}`,
   },
 };

@@ -4,6 +4,7 @@ export const sessionFormStrings = {
   newTitle: 'Log a past session',
   newMakeUpTitle: 'Log a make-up',
   editTitle: 'Edit session',
+  groupHint: 'Changes apply to this group member only.',
   date: 'Date',
   time: 'Start time',
   minutes: 'Length',

@@ -34,10 +34,10 @@ export const sessionStrings = {
     missedNotesPlaceholder: 'The reason, or who was told',
     noTargetsMessage: 'Add counts from paper, or keep this as a note.',
     addCounts: 'Add counts',
-    reachedTarget: (goalLabel: string, sessionCount: number): string =>
+    reachedTarget: (sessionCount: number): string =>
       sessionCount === 1
-        ? `${goalLabel} reached its target`
-        : `${goalLabel} reached its target ${sessionCount} sessions in a row`,
+        ? 'Reached its target'
+        : `At target ${sessionCount} sessions in a row`,
     markMet: 'Mark met',
     markGoalMet: (goalLabel: string): string => `Mark met, ${goalLabel}`,
     markedMet: 'Goal marked met',

@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, type TextStyle} from 'react-native';
 import {clampNumber} from '@helpers/numbers';
 import {TONES} from '@styles/colors';
 import {spacing} from '@styles/tokens';
@@ -37,6 +37,21 @@ export function TrendLabels({
     Math.max(2, Math.floor((width - left) / DATE_LABEL_WIDTH)),
   );
   const bandRange = band?.ranges[0];
+
+  /** Alternates sides, so that the labels of close lines stay apart and clear of a rising series. */
+  function getReferenceLabelPosition(value: number, index: number): TextStyle {
+    const y = getY(value);
+    const abovePosition = {bottom: layout.height - y + 1};
+    if (index % 2 === 0) {
+      return {left: left + spacing.xs, ...abovePosition};
+    }
+    const hasSpaceBelow = y + LABEL_HEIGHT < layout.bottom;
+    return {
+      right: spacing.md,
+      ...(hasSpaceBelow ? {top: y + 1} : abovePosition),
+    };
+  }
+
   return (
     <>
       {valueTicks.map(value => (
@@ -78,12 +93,7 @@ export function TrendLabels({
           {...AXIS_TEXT_PROPS}
           variant="captionStrong"
           color={TONES[tone].foreground}
-          style={[
-            styles.label,
-            {bottom: layout.height - getY(value) + 1},
-            // Alternating sides keeps the labels of close lines apart.
-            index % 2 === 0 ? {left: left + spacing.xs} : styles.rightLabel,
-          ]}>
+          style={[styles.label, getReferenceLabelPosition(value, index)]}>
           {label}
         </AppText>
       ))}
@@ -108,7 +118,6 @@ export function TrendLabels({
 
 const styles = StyleSheet.create({
   label: {position: 'absolute'},
-  rightLabel: {right: spacing.xs},
   valueTick: {position: 'absolute', left: -spacing.md, textAlign: 'right'},
   dateTick: {position: 'absolute', width: DATE_LABEL_WIDTH},
 });

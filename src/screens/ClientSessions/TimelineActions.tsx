@@ -46,6 +46,6 @@ export function TimelineActions({client}: {client: Client}): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: {rowGap: 0, marginBottom: spacing.xs},
+  row: {rowGap: 0, marginBottom: spacing.sm},
   button: {flexGrow: 1},
 });

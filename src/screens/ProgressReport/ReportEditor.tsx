@@ -22,6 +22,7 @@ import {
 } from '@modules/progress';
 import {selectSettings} from '@modules/settings';
 import {layoutStyles} from '@styles/layoutStyles';
+import {typography} from '@styles/tokens';
 
 const strings = progressStrings.report;
 
@@ -102,5 +103,5 @@ export function ReportEditor({client, history}: ReportEditorProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  input: {minHeight: 360},
+  input: {...typography.bodySmall, minHeight: 400},
 });

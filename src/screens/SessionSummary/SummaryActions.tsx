@@ -1,5 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
+import {Keyboard} from 'react-native';
+import {useKeyboardState} from 'react-native-keyboard-controller';
 import {Button} from '@components/Button';
 import {Row} from '@components/Row';
 import {formatSignature} from '@helpers/formatSignature';
@@ -25,6 +27,19 @@ export function SummaryActions({record}: {record: SessionRecord}): ReactNode {
   const signature = formatSignature(useAppSelector(selectSettings));
   const {copyText, shareText} = useTextExport();
   const text = formatSessionText(record, client, signature);
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
+
+  // Two rows of buttons above the keyboard would leave a small phone no room for the note.
+  if (isKeyboardVisible) {
+    return (
+      <Button
+        label={commonStrings.done}
+        variant="tonal"
+        isCompact
+        onPress={Keyboard.dismiss}
+      />
+    );
+  }
   return (
     <>
       <Row>

@@ -1,8 +1,4 @@
-import {
-  useMemo,
-  type PropsWithChildren,
-  type ReactNode,
-} from 'react';
+import {useMemo, type PropsWithChildren, type ReactNode} from 'react';
 import {Button} from '@components/Button';
 import {EmptyState} from '@components/states/EmptyState';
 import {useIsPainted} from '@hooks/useIsPainted';

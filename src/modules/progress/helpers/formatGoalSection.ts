@@ -31,7 +31,7 @@ function listPooledLines(results: GoalResult[]): string[] {
     strings.pooled(sessionCount, describeResult(poolTrialCounts(results))),
     ...pooledByCueLevel.map(pooled => {
       const text = describeResult(pooled);
-      return `- ${pooled.cueLevel ? text : strings.withoutCueLevel(text)}`;
+      return `  - ${pooled.cueLevel ? text : strings.withoutCueLevel(text)}`;
     }),
   ];
 }

@@ -43,7 +43,7 @@ function formatAttendanceSection(sessions: Attendance[]): TextSection {
     strings.missed(missedCount),
     ...[...missedByStatus].map(
       ([status, missed]) =>
-        `- ${clinicalTerms.attendanceStatuses[status]}: ${missed.length}`,
+        `  - ${clinicalTerms.attendanceStatuses[status]}: ${missed.length}`,
     ),
     strings.minutes(minutes),
   ];

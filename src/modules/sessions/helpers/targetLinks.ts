@@ -15,8 +15,18 @@ export function findGoalByLabel(
 }
 
 /** A target takes its goal's label, unless the clinician typed a label of their own. */
-export function getLinkedLabel(label: string, goalId: string | null, goals: readonly Goal[]): string {
+export function getLinkedLabel(
+  label: string,
+  goalId: string | null,
+  goals: readonly Goal[],
+): string {
   const linkedGoal = goals.find(goal => goal.id === goalId);
-  const automaticLabels = ['', dataSheetStrings.defaultTargetLabel, ...goals.map(getGoalLabel)];
-  return linkedGoal && automaticLabels.includes(label.trim()) ? getGoalLabel(linkedGoal) : label;
+  const automaticLabels = [
+    '',
+    dataSheetStrings.defaultTargetLabel,
+    ...goals.map(getGoalLabel),
+  ];
+  return linkedGoal && automaticLabels.includes(label.trim())
+    ? getGoalLabel(linkedGoal)
+    : label;
 }

@@ -1,8 +1,5 @@
-import {useState, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {useController, useWatch} from 'react-hook-form';
-import {Keyboard} from 'react-native';
-import {SelectField} from '@components/fields/SelectField';
-import {ActionSheet} from '@components/overlays/ActionSheet';
 import {LoadErrorState} from '@components/states/LoadErrorState';
 import {formatShortDate} from '@helpers/dateFormats';
 import {joinDetails} from '@helpers/text';
@@ -12,6 +9,7 @@ import {sessionFormStrings as strings} from '@locales/sessionForm';
 import {collectMadeUpSessionIds, isAttended} from '../../helpers/attendance';
 import {useAttendance} from '../../hooks/useAttendance';
 import type {Session} from '../../types';
+import {OptionPicker} from './OptionPicker';
 import type {SessionFormMethods} from './types';
 
 interface MakeUpFieldProps {
@@ -27,7 +25,6 @@ export function MakeUpField({
   const today = useToday();
   const query = useAttendance(useWatch({control, name: 'clientId'}));
   const {field} = useController({control, name: 'makeUpForSessionId'});
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
   if (query.status === 'error') {
     return <LoadErrorState onRetry={query.retry} />;
   }
@@ -43,7 +40,7 @@ export function MakeUpField({
         (session.id === field.value || !madeUpSessionIds.has(session.id)),
     )
     .map(({id, date, attendanceStatus}) => ({
-      id,
+      value: id,
       label: joinDetails([
         formatShortDate(date, today),
         clinicalTerms.attendanceStatuses[attendanceStatus],
@@ -54,29 +51,11 @@ export function MakeUpField({
   }
 
   return (
-    <>
-      <SelectField
-        label={strings.makeUpFor}
-        placeholder={strings.notMakeUp}
-        valueText={missedOptions.find(({id}) => id === field.value)?.label}
-        onPress={() => {
-          Keyboard.dismiss();
-          setIsSheetOpen(true);
-        }}
-      />
-      {isSheetOpen && (
-        <ActionSheet
-          title={strings.makeUpFor}
-          actions={[{id: null, label: strings.notMakeUp}, ...missedOptions].map(
-            ({id, label}) => ({
-              label,
-              isSelected: id === field.value,
-              onPress: () => field.onChange(id),
-            }),
-          )}
-          onDismiss={() => setIsSheetOpen(false)}
-        />
-      )}
-    </>
+    <OptionPicker
+      label={strings.makeUpFor}
+      options={[{value: null, label: strings.notMakeUp}, ...missedOptions]}
+      value={field.value}
+      onChange={field.onChange}
+    />
   );
 }

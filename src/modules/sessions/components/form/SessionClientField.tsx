@@ -43,6 +43,7 @@ export function SessionClientField({
       <ClientField
         clientId={field.value}
         errorMessage={fieldState.error?.message}
+        hint={storedSession?.groupSessionId ? strings.groupHint : undefined}
         onChange={changeClient}
       />
       {storedClient && storedClient.id !== field.value && (

@@ -1,7 +1,6 @@
 import type {ReactNode} from 'react';
-import {useWatch} from 'react-hook-form';
-import {StyleSheet} from 'react-native';
-import {FormChoiceChips} from '@components/fields/FormChoiceChips';
+import {useController} from 'react-hook-form';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {FormDateField} from '@components/fields/FormDateField';
 import {FormTextField} from '@components/fields/FormTextField';
 import {FormTimeField} from '@components/fields/FormTimeField';
@@ -13,9 +12,15 @@ import {sessionFormStrings as strings} from '@locales/sessionForm';
 import {isAttended} from '../../helpers/attendance';
 import {ATTENDANCE_STATUSES, type Session} from '../../types';
 import {MakeUpField} from './MakeUpField';
+import {OptionPicker} from './OptionPicker';
 import {SessionClientField} from './SessionClientField';
 import {TargetList} from './TargetList';
 import type {SessionFormMethods} from './types';
+
+const ATTENDANCE_OPTIONS = ATTENDANCE_STATUSES.map(value => ({
+  value,
+  label: clinicalTerms.attendanceStatuses[value],
+}));
 
 interface SessionFieldsProps {
   form: SessionFormMethods;
@@ -27,24 +32,41 @@ export function SessionFields({
   storedSession,
 }: SessionFieldsProps): ReactNode {
   const {control} = form;
-  const attendanceStatus = useWatch({control, name: 'attendanceStatus'});
-  const hasAttended = isAttended({attendanceStatus});
+  const {field: attendance} = useController({
+    control,
+    name: 'attendanceStatus',
+  });
+  const hasAttended = isAttended({attendanceStatus: attendance.value});
+  // A pair of fields wraps when the screen is narrow or the text is large.
+  const {fontScale} = useWindowDimensions();
+  const wideStyle = [styles.field, {flexBasis: 172 * fontScale}];
+  const narrowStyle = [styles.field, {flexBasis: 138 * fontScale}];
   return (
     <>
       <Panel>
         <SessionClientField form={form} storedSession={storedSession} />
-        <FormDateField
-          control={control}
-          name="date"
-          label={strings.date}
-          isPastOnly
-        />
         <Row gap="md" isWrapping style={styles.row}>
+          <FormDateField
+            control={control}
+            name="date"
+            label={strings.date}
+            isPastOnly
+            style={wideStyle}
+          />
           <FormTimeField
             control={control}
             name="time"
             label={strings.time}
-            style={styles.time}
+            style={narrowStyle}
+          />
+        </Row>
+        <Row gap="md" isWrapping style={styles.row}>
+          <OptionPicker
+            label={strings.attendance}
+            options={ATTENDANCE_OPTIONS}
+            value={attendance.value}
+            onChange={attendance.onChange}
+            style={wideStyle}
           />
           {hasAttended && (
             <FormTextField
@@ -54,17 +76,10 @@ export function SessionFields({
               suffix={strings.minutesSuffix}
               keyboardType="number-pad"
               selectTextOnFocus
-              style={styles.minutes}
+              style={narrowStyle}
             />
           )}
         </Row>
-        <FormChoiceChips
-          control={control}
-          name="attendanceStatus"
-          label={strings.attendance}
-          options={ATTENDANCE_STATUSES}
-          getOptionLabel={status => clinicalTerms.attendanceStatuses[status]}
-        />
         {hasAttended && (
           <MakeUpField form={form} storedSession={storedSession} />
         )}
@@ -84,6 +99,5 @@ export function SessionFields({
 
 const styles = StyleSheet.create({
   row: {alignItems: 'flex-start'},
-  time: {flexGrow: 1, flexBasis: 136},
-  minutes: {flexGrow: 1, flexBasis: 104},
+  field: {flexGrow: 1, flexShrink: 1},
 });

@@ -16,7 +16,7 @@ import {formatAccuracy, poolTrialCounts} from '../../helpers/accuracy';
 import {getLinkedLabel} from '../../helpers/targetLinks';
 import {targetFormSchema} from '../../helpers/sessionFormSchema';
 import {BLANK_TARGET} from '../../helpers/sessionFormValues';
-import {OptionButton} from './OptionButton';
+import {OptionPicker} from './OptionPicker';
 import type {SessionFormMethods} from './types';
 
 const CUE_OPTIONS = [
@@ -53,7 +53,11 @@ export function TargetFields({
 
   function changeGoal(goalId: string | null): void {
     setValue(`${path}.goalId`, goalId, CHANGE_OPTIONS);
-    setValue(`${path}.label`, getLinkedLabel(target.label, goalId, goals), CHANGE_OPTIONS);
+    setValue(
+      `${path}.label`,
+      getLinkedLabel(target.label, goalId, goals),
+      CHANGE_OPTIONS,
+    );
     clearErrors(`${path}.label`);
   }
 
@@ -100,9 +104,9 @@ export function TargetFields({
         </AppText>
       </Row>
       <Row isWrapping style={styles.options}>
-        <OptionButton
-          title={`${strings.cueLevel}, ${name}`}
-          icon="hand-heart-outline"
+        <OptionPicker
+          label={`${strings.cueLevel}, ${name}`}
+          chipIcon="hand-heart-outline"
           options={CUE_OPTIONS}
           value={target.cueLevel}
           onChange={cueLevel =>
@@ -110,9 +114,9 @@ export function TargetFields({
           }
         />
         {goals.length > 0 && (
-          <OptionButton
-            title={`${strings.goal}, ${name}`}
-            icon="target"
+          <OptionPicker
+            label={`${strings.goal}, ${name}`}
+            chipIcon="target"
             options={[
               ...goalOptions,
               {value: null, label: sessionStrings.noGoal},

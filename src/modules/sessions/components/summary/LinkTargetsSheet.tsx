@@ -56,7 +56,14 @@ export function LinkTargetsSheet({
       footer={
         <Button
           label={strings.confirm(client.firstName)}
-          onPress={() => onConfirm(linkedTargets.map(target => ({...target, label: getLinkedLabel(target.label, target.goalId, goals)})))}
+          onPress={() =>
+            onConfirm(
+              linkedTargets.map(target => ({
+                ...target,
+                label: getLinkedLabel(target.label, target.goalId, goals),
+              })),
+            )
+          }
         />
       }>
       {linkedTargets.map(target => (

@@ -56,10 +56,8 @@ export function MasteryBanners({
           key={goal.id}
           tone="success"
           icon="flag-checkered"
-          title={strings.reachedTarget(
-            label,
-            countSessionsAtTarget(goal, results),
-          )}
+          title={label}
+          message={strings.reachedTarget(countSessionsAtTarget(goal, results))}
           action={{
             label: strings.markMet,
             accessibilityLabel: strings.markGoalMet(label),

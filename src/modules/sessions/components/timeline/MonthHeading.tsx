@@ -23,7 +23,7 @@ export function MonthHeading({
   return (
     <Row isWrapping isSpaceBetween style={styles.heading}>
       <AppText role="heading" variant="heading">
-        {format(date, 'MMM yyyy')}
+        {format(date, 'MMMM yyyy')}
       </AppText>
       <AppText variant="caption" color="onSurfaceVariant">
         {joinDetails([

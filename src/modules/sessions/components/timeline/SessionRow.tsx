@@ -117,6 +117,6 @@ export function SessionRow({
 
 const styles = StyleSheet.create({
   result: {marginTop: spacing.xxs},
-  accuracy: {minWidth: 36, textAlign: 'right'},
+  accuracy: {minWidth: 42, textAlign: 'right'},
   footnote: {marginTop: spacing.xs},
 });
