@@ -30,7 +30,7 @@ export const aboutStrings = {
       title: 'MLU',
       subtitle: 'Brown (1973); Miller & Chapman (1981); Rice et al. (2010)',
     },
-    {title: 'DDK rates', subtitle: 'Fletcher (1972)'},
+    {title: 'DDK rates', subtitle: 'Fletcher (1972); Icht & Ben-David (2014)'},
     {title: 'Stuttering-like disfluencies', subtitle: 'Ambrose & Yairi (1999)'},
     {
       title: 'Billing codes',

@@ -89,9 +89,9 @@ export const backupStrings = {
     madeOn: (date: string, time: string): string => `Made ${date} at ${time}`,
     backupColumn: 'Backup',
     phoneColumn: 'This phone',
-    replaceTitle: 'This replaces everything on this phone',
+    replaceTitle: 'This replaces your current records',
     replaceMessage:
-      'Records that aren’t in the backup will be deleted. The two are not merged.',
+      'Records and unsaved drafts that aren’t in the backup will be deleted. Nothing is merged.',
     restore: 'Restore backup',
     replacePrompt: {
       title: 'Replace your records?',

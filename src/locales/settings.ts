@@ -1,8 +1,8 @@
 export const settingsStrings = {
   title: 'Settings',
   profile: {
-    title: 'You',
-    subtitle: 'Signs your notes, reports and home programs',
+    title: 'Your signature',
+    subtitle: 'Shown on notes, reports and home programs',
     name: 'Your name',
     credentials: 'Credentials',
     credentialsPlaceholder: 'For example, M.S., CCC-SLP',

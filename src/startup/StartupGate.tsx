@@ -9,6 +9,7 @@ import {Provider} from 'react-redux';
 import {LaunchView} from '@components/LaunchView';
 import {DatabaseContext} from '@database/DatabaseContext';
 import {deleteOrphanedAudio} from '@modules/fluency';
+import {stopTimerController} from '@modules/timers';
 import {useServices} from '@services/ServicesContext';
 import {RecoveryNavigation} from './RecoveryNavigation';
 import {startApp, type StartupResult} from './startApp';
@@ -39,6 +40,7 @@ export function StartupGate({children}: PropsWithChildren): ReactNode {
   useEffect(
     () => () => {
       if (result?.status === 'ready') {
+        stopTimerController();
         result.database.close();
       }
     },

@@ -2,6 +2,11 @@ import {z} from 'zod';
 import {countSchema, instantSchema} from '@database/fieldSchemas';
 import {audioFileNameSchema} from '@modules/fluency';
 import {clinicianSchema} from '@modules/settings';
+import {
+  MAX_COUNTDOWN_MS,
+  MAX_PRESET_COUNT,
+  MIN_COUNTDOWN_MS,
+} from '@modules/timers';
 
 export const FORMAT_VERSION = 1;
 export const MANIFEST_NAME = 'manifest.json';
@@ -18,6 +23,12 @@ export const manifestSchema = z.object({
   formatVersion: z.literal(FORMAT_VERSION),
   createdAt: instantSchema.min(0).max(Date.UTC(9999, 0)),
   clinician: clinicianSchema,
+  timerPreferences: z.object({
+    presetsMs: z
+      .array(z.int().min(MIN_COUNTDOWN_MS).max(MAX_COUNTDOWN_MS))
+      .max(MAX_PRESET_COUNT),
+    hasSound: z.boolean(),
+  }),
   /** Each page is a JSON array of one table's rows, in insertion order. */
   pages: z.array(
     dataFileSchema.extend({tableName: z.string(), rowCount: countSchema}),

@@ -1,9 +1,10 @@
 import type {ReactNode} from 'react';
 import {useSnackbar} from '@components/feedback/FeedbackContext';
 import {useDatabaseQuery} from '@hooks/useDatabaseQuery';
-import {useAppDispatch} from '@hooks/useStore';
+import {useAppDispatch, useAppSelector} from '@hooks/useStore';
 import {backupStrings} from '@locales/backup';
 import {countRecords, RestoreFlow} from '@modules/backup';
+import {selectOpenSheet} from '@modules/dataSheet';
 import type {StackScreenProps} from '@navigation/types';
 import {restoreBackup} from '@store/restoreBackup';
 
@@ -13,9 +14,11 @@ export function BackupRestoreScreen({
   const dispatch = useAppDispatch();
   const showSnackbar = useSnackbar();
   const countsQuery = useDatabaseQuery(countRecords);
+  const hasOpenSheet = useAppSelector(state => selectOpenSheet(state) !== null);
   return (
     <RestoreFlow
       phoneCounts={countsQuery.data}
+      hasOpenSheet={hasOpenSheet}
       onRestore={(backup, onProgress) =>
         dispatch(restoreBackup(backup, onProgress))
       }

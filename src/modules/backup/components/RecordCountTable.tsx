@@ -66,6 +66,6 @@ export function RecordCountTable({
 
 const styles = StyleSheet.create({
   row: {paddingVertical: spacing.sm},
-  label: {flex: 2},
+  label: {flex: 1.5},
   count: {flex: 1, textAlign: 'right'},
 });

@@ -20,6 +20,7 @@ import {RestoreReview} from './RestoreReview';
 interface RestoreFlowProps {
   /** Undefined when the records on the phone cannot be read. */
   phoneCounts?: RecordCounts;
+  hasOpenSheet?: boolean;
   onRestore: RestoreHandler;
   onFinish: () => void;
 }
@@ -29,6 +30,7 @@ const strings = backupStrings.restore;
 /** Choose a file, enter its password, review it and restore it. Needs no database. */
 export function RestoreFlow({
   phoneCounts,
+  hasOpenSheet = false,
   onRestore,
   onFinish,
 }: RestoreFlowProps): ReactNode {
@@ -39,7 +41,9 @@ export function RestoreFlow({
     defaultValues: {password: ''},
   });
   const isReplacing =
-    !phoneCounts || Object.values(phoneCounts).some(count => count > 0);
+    hasOpenSheet ||
+    !phoneCounts ||
+    Object.values(phoneCounts).some(count => count > 0);
 
   // The screen cannot close while progress is shown.
   const isFinished = step.name === 'restored' && progress === null;

@@ -1,6 +1,7 @@
 import type {Identified} from '@database/defineTable';
 import type {Transaction} from '@database/types';
 import {fluencySampleTable, type FluencySample} from '@modules/fluency';
+import {DEFAULT_TIMERS, storedTimers} from '@modules/timers';
 import type {FileSystem} from '@services/types';
 import type {ThunkContext} from '@store/types';
 import {clearDatabase, countRows} from '../repository';
@@ -57,7 +58,8 @@ export async function importBackup(
   backup: VerifiedBackup,
   onProgress: ProgressListener,
 ): Promise<void> {
-  const {pages, recordings, clinician, createdAt} = backup.manifest;
+  const {pages, recordings, clinician, timerPreferences, createdAt} =
+    backup.manifest;
   const advanceProgress = createProgressCounter(
     'restoring',
     pages.length + recordings.length,
@@ -81,6 +83,10 @@ export async function importBackup(
         await advanceProgress();
       }
       await clearDatabase(transaction, {...clinician, lastBackupAt: createdAt});
+      await storedTimers.write(transaction, {
+        ...DEFAULT_TIMERS,
+        ...timerPreferences,
+      });
       await insertRows(transaction, files, backup, audioNames, advanceProgress);
     });
   } catch (error) {

@@ -1,8 +1,10 @@
 import type {Transaction} from '@database/types';
 import {sumBy} from '@helpers/collections';
+import {listSampleAudioNames} from '@modules/fluency';
 import {storedSettings} from '@modules/settings';
+import {storedTimers} from '@modules/timers';
 import type {FileSystem} from '@services/types';
-import {countRowsByTable, listAudioUris, selectPage} from '../repository';
+import {countRowsByTable, selectPage} from '../repository';
 import {BACKUP_TABLES} from '../tables';
 import {
   FORMAT_VERSION,
@@ -23,8 +25,9 @@ export async function writeBackupFiles(
 ): Promise<void> {
   const {clinicianName, clinicianCredentials} =
     await storedSettings.read(transaction);
+  const {presetsMs, hasSound} = await storedTimers.read(transaction);
   const rowCounts = await countRowsByTable(transaction);
-  const audioUris = await listAudioUris(transaction);
+  const audioUris = await listSampleAudioNames(transaction);
   const advanceProgress = createProgressCounter(
     'collecting',
     sumBy([...rowCounts.values()], Number) + audioUris.length,
@@ -34,6 +37,7 @@ export async function writeBackupFiles(
     formatVersion: FORMAT_VERSION,
     createdAt: Date.now(),
     clinician: {clinicianName, clinicianCredentials},
+    timerPreferences: {presetsMs, hasSound},
     pages: [],
     recordings: [],
   };
