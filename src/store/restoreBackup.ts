@@ -6,6 +6,7 @@ import {
 } from '@modules/backup';
 import {deleteOrphanedAudio} from '@modules/fluency';
 import {loadAppState} from './loadAppState';
+import {runWithSheetUnloaded} from './runWithSheetUnloaded';
 import type {AppThunk} from './types';
 
 export function restoreBackup(
@@ -13,7 +14,9 @@ export function restoreBackup(
   onProgress: ProgressListener,
 ): AppThunk {
   return async (dispatch, _getState, context) => {
-    await importBackup(context, backup, onProgress);
+    await dispatch(
+      runWithSheetUnloaded(() => importBackup(context, backup, onProgress)),
+    );
     // The restore has committed, so a failed clean-up must not report it as
     // failed. Start-up deletes orphaned audio again.
     await Promise.allSettled([

@@ -1,7 +1,6 @@
 import {storedValueTable} from '@database/defineStoredValue';
 import type {Identified} from '@database/defineTable';
 import type {Executor, Transaction} from '@database/types';
-import {listSampleAudioNames} from '@modules/fluency';
 import {
   DEFAULT_SETTINGS,
   storedSettings,
@@ -42,9 +41,16 @@ export async function countRowsByTable(
   return rowCounts;
 }
 
+export async function listAudioUris(executor: Executor): Promise<string[]> {
+  const rows = await executor.execute<{audioUri: string}>(
+    'SELECT audioUri FROM fluency_samples WHERE audioUri IS NOT NULL',
+  );
+  return rows.map(row => row.audioUri);
+}
+
 export async function countRecords(executor: Executor): Promise<RecordCounts> {
   const rowCounts = await countRowsByTable(executor);
-  const audioUris = await listSampleAudioNames(executor);
+  const audioUris = await listAudioUris(executor);
   return summarizeRowCounts(
     tableName => rowCounts.get(tableName) ?? 0,
     audioUris.length,

@@ -3,10 +3,14 @@ import fc from 'fast-check';
 import {defineStoredValue} from '@database/defineStoredValue';
 import {BACKUP_TABLES, exportBackup} from '@modules/backup';
 import {clientTable, saveClient} from '@modules/clients';
+import {selectOpenSheet, setSheetStopwatch} from '@modules/dataSheet';
 import {fluencySampleTable} from '@modules/fluency';
 import {goalTable} from '@modules/goals';
 import {saveSessionRecord} from '@modules/sessions';
 import {updateSettings} from '@modules/settings';
+import {IDLE_STOPWATCH, startStopwatch} from '@modules/timers';
+import {checkpointSheetStopwatch} from '@store/checkpointSheetStopwatch';
+import {restoreBackup} from '@store/restoreBackup';
 import {
   exportBytes,
   listTemporaryFiles,
@@ -183,6 +187,36 @@ describe('restore', () => {
     await restoreBytes(target, await exportBytes(await openTestStore()));
 
     expect(await storedDraft.read(target.database)).toBeNull();
+  });
+
+  it('does not write the old sheet back when the app is left during a restore', async () => {
+    const source = await openTestStore({clients: [buildClient()]});
+    const target = await openStoreWithEveryTable();
+    const {dispatch} = target.store;
+    await dispatch(setSheetStopwatch(startStopwatch(IDLE_STOPWATCH, NOW)));
+    const backup = await openBytes(target, await exportBytes(source));
+
+    await dispatch(
+      restoreBackup(backup, () =>
+        Promise.resolve().then(() => dispatch(checkpointSheetStopwatch())),
+      ),
+    );
+
+    expect(await readRecords(target)).toEqual(await readRecords(source));
+  });
+
+  it('keeps the open sheet when the restore fails', async () => {
+    const target = await openStoreWithEveryTable();
+    const backup = await openBytes(target, await exportBytes(target));
+    target.conditions.add('writesFail');
+
+    await expect(
+      target.store.dispatch(restoreBackup(backup, jest.fn())),
+    ).rejects.toThrow();
+
+    expect(selectOpenSheet(target.store.getState())).toMatchObject({
+      id: 'sheet',
+    });
   });
 
   it('keeps row order and a make-up link across pages of at most 500 rows', async () => {

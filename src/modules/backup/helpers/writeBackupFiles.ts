@@ -1,10 +1,9 @@
 import type {Transaction} from '@database/types';
 import {sumBy} from '@helpers/collections';
-import {listSampleAudioNames} from '@modules/fluency';
 import {storedSettings} from '@modules/settings';
 import {storedTimers} from '@modules/timers';
 import type {FileSystem} from '@services/types';
-import {countRowsByTable, selectPage} from '../repository';
+import {countRowsByTable, listAudioUris, selectPage} from '../repository';
 import {BACKUP_TABLES} from '../tables';
 import {
   FORMAT_VERSION,
@@ -27,7 +26,7 @@ export async function writeBackupFiles(
     await storedSettings.read(transaction);
   const {presetsMs, hasSound} = await storedTimers.read(transaction);
   const rowCounts = await countRowsByTable(transaction);
-  const audioUris = await listSampleAudioNames(transaction);
+  const audioUris = await listAudioUris(transaction);
   const advanceProgress = createProgressCounter(
     'collecting',
     sumBy([...rowCounts.values()], Number) + audioUris.length,
