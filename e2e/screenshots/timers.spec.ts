@@ -1,6 +1,7 @@
 import type {Page} from '@playwright/test';
 import {
   chooseOption,
+  getButton,
   getField,
   getVisibleText,
   openApp,
@@ -8,6 +9,7 @@ import {
   pressButton,
 } from '../support/actions';
 import {captureScreen} from '../support/captureScreen';
+import {startClientSession} from '../support/dataSheetActions';
 import {expect, test} from '../support/test';
 
 async function openTimers(page: Page, options?: Parameters<typeof openApp>[1]) {
@@ -85,6 +87,25 @@ test('standalone session timer', async ({page}) => {
   await captureScreen(page, 'timers-long-pause');
   await pressButton(page, 'Reset session timer');
   await captureScreen(page, 'timers-reset-prompt');
+});
+
+test('countdown card and pills of an open sheet', async ({page}) => {
+  await openApp(page);
+  await startClientSession(page, 'Maya Reyes');
+  await pressButton(page, 'Countdown');
+  await captureScreen(page, 'countdown-card-idle');
+  await pressButton(page, 'Start countdown');
+  await page.clock.fastForward('03:36');
+  await captureScreen(page, 'countdown-card-running');
+  await page.clock.fastForward('02:00');
+  await expect(getVisibleText(page, 'Time’s up')).toBeVisible();
+  await captureScreen(page, 'countdown-card-finished');
+  await pressButton(page, 'Restart countdown');
+  await pressButton(page, 'Minimize');
+  await captureScreen(page, 'caseload-with-pills');
+  await openTab(page, 'Timers');
+  await getButton(page, 'Return to session').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'timers-open-sheet');
 });
 
 test('DDK calculator', async ({page}) => {

@@ -22,7 +22,7 @@ export const durationStrings = {
 export const stopwatchStrings = {
   planPhases: {nearlyUp: 'Nearly up', over: 'Over time'},
   longPauseTitle: (duration: string): string => `Paused for ${duration}`,
-  longPauseMessage: 'This time isn’t being counted.',
+  longPauseMessage: 'Not counting.',
   sessionTitle: 'Session timer',
   standaloneTitle: 'Other timer',
   running: 'Running',

@@ -70,6 +70,16 @@ describe('with the phone locked', () => {
     },
   );
 
+  it('keeps the notice while paused and removes it on Stop', async () => {
+    await startCountdown(15, 0, 'notificationsDenied');
+
+    await pressButton('Pause countdown');
+    expect(screen.getByText('No alert while locked')).toBeOnTheScreen();
+    await pressButton('Stop countdown');
+
+    expect(screen.queryByText('No alert while locked')).toBeNull();
+  });
+
   it('removes the notice on return from granting the permission', async () => {
     const device = await startCountdown(15, 0, 'notificationsDenied');
 

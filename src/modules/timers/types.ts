@@ -4,6 +4,8 @@ import {IDLE_STOPWATCH, type Stopwatch} from './helpers/stopwatch';
 export const MIN_COUNTDOWN_MS = SECOND_MS;
 export const MAX_COUNTDOWN_MS = 3 * HOUR_MS;
 export const MAX_PRESET_COUNT = 8;
+/** The longest time to which a stopwatch can be corrected. */
+export const MAX_CORRECTED_MS = 24 * HOUR_MS;
 
 export interface Countdown {
   status: 'idle' | 'running' | 'paused' | 'finished';

@@ -28,7 +28,6 @@ export function MeasurementPanel({
   const secondsInput = useRef<TextInput>(null);
   const {isRunning} = tapCounter.stopwatch;
   const fieldProps = {
-    readOnly: isRunning,
     selectTextOnFocus: true,
     style: styles.field,
   };
@@ -37,31 +36,34 @@ export function MeasurementPanel({
       <AppText variant="bodySmall" color="onSurfaceVariant">
         {strings.instructions(strings.tasks[draft.task].unit)}
       </AppText>
-      <Row gap="md" isWrapping style={styles.fields}>
-        <TextField
-          {...fieldProps}
-          label={strings.tasks[draft.task].countLabel}
-          value={draft.countText}
-          inputMode="numeric"
-          returnKeyType="next"
-          submitBehavior="submit"
-          errorMessage={parseDraftField(draft, 'countText').errorMessage}
-          onChangeText={countText => onChange({countText})}
-          onSubmitEditing={() => secondsInput.current?.focus()}
-        />
-        <TextField
-          {...fieldProps}
-          ref={secondsInput}
-          label={strings.seconds}
-          value={draft.secondsText}
-          inputMode="decimal"
-          returnKeyType="done"
-          errorMessage={parseDraftField(draft, 'secondsText').errorMessage}
-          onChangeText={secondsText => onChange({secondsText})}
-        />
-      </Row>
-      {/* The pad opens where the start button was, under the finger. */}
-      {isRunning && <TapPad draft={draft} tapCounter={tapCounter} />}
+      {/* The pad covers the position of the start button, so the finger need not move. */}
+      {isRunning ? (
+        <TapPad draft={draft} tapCounter={tapCounter} />
+      ) : (
+        <Row gap="md" isWrapping style={styles.fields}>
+          <TextField
+            {...fieldProps}
+            label={strings.tasks[draft.task].countLabel}
+            value={draft.countText}
+            inputMode="numeric"
+            returnKeyType="next"
+            submitBehavior="submit"
+            errorMessage={parseDraftField(draft, 'countText').errorMessage}
+            onChangeText={countText => onChange({countText})}
+            onSubmitEditing={() => secondsInput.current?.focus()}
+          />
+          <TextField
+            {...fieldProps}
+            ref={secondsInput}
+            label={strings.seconds}
+            value={draft.secondsText}
+            inputMode="decimal"
+            returnKeyType="done"
+            errorMessage={parseDraftField(draft, 'secondsText').errorMessage}
+            onChangeText={secondsText => onChange({secondsText})}
+          />
+        </Row>
+      )}
       <Row>
         <Button
           label={isRunning ? strings.tapping.stop : strings.tapping.start}

@@ -10,12 +10,7 @@ import {DdkResultRow} from './DdkResultRow';
 /** Two rounds of the four tasks. The client's timeline has the rest. */
 const MAX_ROW_COUNT = 8;
 
-/** Memoised, because its parent re-renders on every tap. */
-export const RecentDdkResults = memo(function RecentDdkResults({
-  clientId,
-}: {
-  clientId: string;
-}): ReactNode {
+function RecentResultsPanel({clientId}: {clientId: string}): ReactNode {
   const query = useDatabaseQuery(
     useCallback(database => listDdkResults(database, clientId), [clientId]),
   );
@@ -34,4 +29,7 @@ export const RecentDdkResults = memo(function RecentDdkResults({
       }
     </QueryView>
   );
-});
+}
+
+/** Memoised, because its parent re-renders on every tap. */
+export const RecentDdkResults = memo(RecentResultsPanel);

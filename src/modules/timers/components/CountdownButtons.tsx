@@ -6,11 +6,13 @@ import {Row} from '@components/Row';
 import {countdownStrings as strings} from '@locales/timers';
 import {canExtendCountdown} from '../helpers/countdown';
 import {useCountdown} from '../hooks/useCountdown';
+import {useIsNarrowWindow} from '../hooks/useIsNarrowWindow';
 
 export function CountdownButtons(): ReactNode {
   const {countdown, mainAction, extend, restart} = useCountdown();
+  const isNarrow = useIsNarrowWindow();
   return (
-    <Row isWrapping style={styles.row}>
+    <Row gap={isNarrow ? 'xs' : 'sm'} isWrapping style={styles.row}>
       <IconButton
         icon="restart"
         label={strings.restart}
@@ -19,7 +21,11 @@ export function CountdownButtons(): ReactNode {
         isDisabled={countdown.status === 'idle'}
         onPress={restart}
       />
-      <Button {...mainAction} style={styles.mainButton} />
+      <Button
+        {...mainAction}
+        icon={isNarrow ? undefined : mainAction.icon}
+        style={styles.mainButton}
+      />
       <Button
         {...strings.extend}
         variant="tonal"

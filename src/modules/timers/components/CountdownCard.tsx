@@ -27,14 +27,13 @@ export function CountdownCard({onClose}: CountdownCardProps): ReactNode {
   const {status} = countdown;
   return (
     <>
+      <CountdownNotice />
       <View style={[styles.card, status === 'finished' && styles.finishedCard]}>
-        {status !== 'idle' && (
-          <ProgressOutline
-            countdown={countdown}
-            cornerRadius={radius.panel}
-            strokeWidth={3}
-          />
-        )}
+        <ProgressOutline
+          countdown={countdown}
+          cornerRadius={radius.panel}
+          strokeWidth={3}
+        />
         <Row isWrapping isSpaceBetween gap="xs">
           <View>
             <AppText variant="caption" color="onSurfaceVariant">
@@ -63,11 +62,13 @@ export function CountdownCard({onClose}: CountdownCardProps): ReactNode {
                 onPress={mainAction.onPress}
               />
             )}
-            <IconButton
-              icon="fullscreen"
-              label={strings.enterFullScreen}
-              onPress={() => navigation.navigate('CountdownFullScreen')}
-            />
+            {status !== 'finished' && (
+              <IconButton
+                icon="fullscreen"
+                label={strings.enterFullScreen}
+                onPress={() => navigation.navigate('CountdownFullScreen')}
+              />
+            )}
             <IconButton
               icon="close"
               label={strings.close}
@@ -80,7 +81,6 @@ export function CountdownCard({onClose}: CountdownCardProps): ReactNode {
         </Row>
         {status === 'idle' && <PresetChips />}
       </View>
-      <CountdownNotice />
     </>
   );
 }

@@ -40,12 +40,13 @@ export function PresetChip({
 
 const useStyles = createThemedStyles(colors => ({
   touchTarget: {
+    flexGrow: 1,
     minWidth: sizes.touchTarget,
-    paddingHorizontal: 3,
+    paddingHorizontal: spacing.xxs,
     paddingVertical: 6,
   },
   chip: {
-    paddingHorizontal: 10,
+    paddingHorizontal: 6,
     paddingVertical: spacing.sm,
     borderRadius: radius.sheet,
     backgroundColor: colors.background,

@@ -5,6 +5,7 @@ import {countdownStrings as strings} from '@locales/timers';
 import {spacing} from '@styles/tokens';
 import {formatDuration} from '../helpers/duration';
 import {useCountdown} from '../hooks/useCountdown';
+import {useIsNarrowWindow} from '../hooks/useIsNarrowWindow';
 import {selectTimers} from '../slice';
 import {MAX_COUNTDOWN_MS, MIN_COUNTDOWN_MS} from '../types';
 import {DurationSheet} from './DurationSheet';
@@ -16,9 +17,10 @@ export function PresetChips(): ReactNode {
     setDuration,
   } = useCountdown();
   const presetsMs = useAppSelector(state => selectTimers(state).presetsMs);
+  const isNarrow = useIsNarrowWindow();
   const [isCustomOpen, setIsCustomOpen] = useState(false);
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isNarrow && styles.narrowRow]}>
       {presetsMs.map(presetMs => (
         <PresetChip
           key={presetMs}
@@ -52,8 +54,8 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'center',
     marginVertical: -spacing.xs,
-    marginHorizontal: -spacing.sm,
+    marginHorizontal: -spacing.xxs,
   },
+  narrowRow: {marginHorizontal: -spacing.sm},
 });

@@ -7,7 +7,6 @@ import {Panel} from '@components/Panel';
 import {Row} from '@components/Row';
 import {stopwatchStrings as strings} from '@locales/timers';
 import {spacing} from '@styles/tokens';
-import {HOUR_MS} from '../helpers/duration';
 import {
   getElapsedMs,
   IDLE_STOPWATCH,
@@ -16,12 +15,11 @@ import {
   toggleStopwatch,
   type Stopwatch,
 } from '../helpers/stopwatch';
+import {MAX_CORRECTED_MS} from '../types';
 import {DurationSheet} from './DurationSheet';
 import {LongPauseNotice} from './LongPauseNotice';
 import {StopwatchBadge} from './StopwatchBadge';
 import {StopwatchDigits} from './StopwatchDigits';
-
-const MAX_CORRECTED_MS = 12 * HOUR_MS;
 
 interface StopwatchPanelProps extends PropsWithChildren {
   title: string;
@@ -70,7 +68,7 @@ export function StopwatchPanel({
           stopwatch={stopwatch}
           variant="clockSmall"
         />
-        <Row>
+        <Row style={styles.controls}>
           <IconButton
             icon="restart"
             label={strings.resetTimer(title)}
@@ -124,5 +122,6 @@ export function StopwatchPanel({
 }
 
 const styles = StyleSheet.create({
+  controls: {marginLeft: 'auto'},
   actions: {rowGap: 0, marginTop: -spacing.xs, marginBottom: -spacing.sm},
 });

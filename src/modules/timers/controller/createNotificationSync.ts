@@ -33,8 +33,9 @@ export function createNotificationSync(
   }
 
   async function applyState(): Promise<NotificationProblem> {
-    const isRunning = selectCountdown(store.getState()).status === 'running';
-    const problem = isRunning ? await checkAccess() : null;
+    const {status} = selectCountdown(store.getState());
+    const problem =
+      status === 'running' || status === 'paused' ? await checkAccess() : null;
     if (isStopped()) {
       return problem;
     }

@@ -87,6 +87,7 @@ export function startTimerController(
     } else if (
       getNotificationTime(timers.countdown) !==
         getNotificationTime(previousTimers.countdown) ||
+      timers.countdown.status !== previousTimers.countdown.status ||
       timers.hasSound !== previousTimers.hasSound
     ) {
       scheduleExpiryCheck();
