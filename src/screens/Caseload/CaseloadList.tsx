@@ -37,6 +37,7 @@ export function CaseloadList(): ReactNode {
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<CaseloadFilter>('active');
   const [sortOrder, setSortOrder] = useState<CaseloadSortOrder>('name');
+  const [isScrolled, setIsScrolled] = useState(false);
   const {entries, retryActivity} = useCaseloadEntries(sortOrder, today);
 
   const {visibleEntries, matchCount} = useMemo(() => {
@@ -91,6 +92,10 @@ export function CaseloadList(): ReactNode {
       )}
       <FlashList
         ref={list}
+        // Rows beyond the viewport would double the cost of each search keystroke.
+        drawDistance={isScrolled ? undefined : 0}
+        maxItemsInRecyclePool={2}
+        onScroll={event => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
         data={visibleEntries}
         keyExtractor={({client}) => client.id}
         keyboardShouldPersistTaps="handled"
