@@ -36,6 +36,7 @@ export const mluStrings = {
     label: 'Utterance',
     placeholder: (position: number): string => `Type utterance ${position}`,
     add: 'Add utterance',
+    clear: 'Clear the text',
     tooLong: (maxLength: number): string =>
       `An utterance can have up to ${maxLength} characters. Put each one on its own line.`,
     tooMany: (maxCount: number): string =>

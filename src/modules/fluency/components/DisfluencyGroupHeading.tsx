@@ -18,7 +18,7 @@ export function DisfluencyGroupHeading({
     sumCounts(countTaps(draft.taps), group.types),
   );
   return (
-    <AppText role="heading" variant="label" color="onSurfaceVariant" isTabular>
+    <AppText role="heading" variant="label" color="onSurfaceVariant">
       {`${group.title} · ${total}`}
     </AppText>
   );

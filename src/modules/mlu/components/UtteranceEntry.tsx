@@ -9,13 +9,13 @@ import {useStoreValue} from '@modules/samples';
 import {layoutStyles} from '@styles/layoutStyles';
 import {spacing} from '@styles/tokens';
 import {addUtterances, type MluDraftStore} from '../helpers/mluDraft';
-import {parseEntry} from '../helpers/utterances';
+import {MAX_ENTRY_LENGTH, parseEntry} from '../helpers/utterances';
 import type {AnalyzeUtterance} from '../types';
 import {WordBreakdown} from './WordBreakdown';
 
 const strings = mluStrings.entry;
-/** Bounds a refused paste, which stays in the field to be corrected. */
-const MAX_ENTRY_LENGTH = 200_000;
+/** A refused paste stays in the field to be corrected. */
+const REFUSED_LINE_COUNT = 4;
 
 interface UtteranceEntryProps {
   draftStore: MluDraftStore;
@@ -77,13 +77,22 @@ export function UtteranceEntry({
           placeholder={strings.placeholder(utteranceCount + 1)}
           // A single-line field would turn the line breaks of a paste into spaces.
           multiline
-          numberOfLines={1}
+          numberOfLines={errorMessage ? REFUSED_LINE_COUNT : 1}
           submitBehavior="submit"
           returnKeyType="next"
           autoCapitalize="none"
           maxLength={MAX_ENTRY_LENGTH}
           value={text}
           errorMessage={errorMessage}
+          trailing={
+            errorMessage ? (
+              <IconButton
+                icon="close"
+                label={strings.clear}
+                onPress={() => changeText('')}
+              />
+            ) : undefined
+          }
           onChangeText={changeText}
           onSubmitEditing={addEntry}
           style={layoutStyles.fill}

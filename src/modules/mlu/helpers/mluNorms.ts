@@ -43,3 +43,7 @@ export function findNormPosition(
   }
   return mlu > norm.maximum ? 'above' : 'within';
 }
+
+export function calculateZScore(mlu: number, {mean, maximum}: MluNorm): number {
+  return (mlu - mean) / (maximum - mean);
+}

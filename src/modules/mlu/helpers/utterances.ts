@@ -5,6 +5,9 @@ import type {AnalyzeUtterance, Utterance, UtteranceAnalysis} from '../types';
 
 export const MAX_UTTERANCE_LENGTH = 500;
 const MAX_UTTERANCE_COUNT = 1000;
+/** Longer than any text that `parseEntry` accepts, so a paste cut to it is refused. */
+export const MAX_ENTRY_LENGTH =
+  (MAX_UTTERANCE_COUNT + 1) * (MAX_UTTERANCE_LENGTH + 2);
 /** A list number, or the child's speaker code in a SALT or CHAT transcript. */
 const LINE_PREFIX_PATTERN = /^(\d+[.)]\s+|\*?(CHI|C|Child):\s*)+/;
 

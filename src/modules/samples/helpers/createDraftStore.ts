@@ -1,4 +1,4 @@
-import type {Database, Transaction, TransactionCallback} from '@database/types';
+import type {Database, TransactionCallback} from '@database/types';
 import {removeDraft, writeDraft} from '../repository';
 import type {DraftKind, SampleDraft} from '../types';
 import {createStateStore, type ReadableStore} from './createStateStore';
@@ -73,7 +73,7 @@ export function createDraftStore<Draft extends SampleDraft>({
     async close(callback) {
       isClosed = true;
       try {
-        await database.runTransaction(async (transaction: Transaction) => {
+        await database.runTransaction(async transaction => {
           await removeDraft(transaction, kind, draft.id);
           await callback?.(transaction);
         });

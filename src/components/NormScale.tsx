@@ -4,34 +4,23 @@ import {clampNumber} from '@helpers/numbers';
 import {createThemedStyles} from '@styles/theme';
 import {radius} from '@styles/tokens';
 
+const MAX_Z_SCORE = 3;
 const MARKER_SIZE = 20;
-const TRACK_HEIGHT = 10;
-/** The range fills the middle of the track, between this margin on each side. */
-const RANGE_MARGIN_PCT = 30;
 
-interface RangeBarProps {
-  minimum: number;
-  maximum: number;
-  /** Null draws no marker. A value beyond the track is drawn at its end. */
-  value: number | null;
+function getOffset(zScore: number): `${number}%` {
+  return `${clampNumber(50 + (50 * zScore) / MAX_Z_SCORE, 3, 97)}%`;
 }
 
-/** A decorative marker on a typical range; the caller shows the same values as text. */
-export function RangeBar({minimum, maximum, value}: RangeBarProps): ReactNode {
+/** A decorative scale of ± 3 SD with ± 1 SD shaded. A null `zScore` draws no marker. */
+export function NormScale({zScore}: {zScore: number | null}): ReactNode {
   const styles = useStyles();
-  const rangeFraction = ((value ?? minimum) - minimum) / (maximum - minimum);
-  const markerPct = clampNumber(
-    RANGE_MARGIN_PCT + rangeFraction * (100 - 2 * RANGE_MARGIN_PCT),
-    3,
-    97,
-  );
   return (
     <View aria-hidden style={styles.frame}>
       <View style={styles.track}>
         <View style={styles.range} />
       </View>
-      {value !== null && (
-        <View style={[styles.marker, {left: `${markerPct}%`}]} />
+      {zScore !== null && (
+        <View style={[styles.marker, {left: getOffset(zScore)}]} />
       )}
     </View>
   );
@@ -41,11 +30,10 @@ const useStyles = createThemedStyles(colors => ({
   frame: {height: MARKER_SIZE, justifyContent: 'center'},
   track: {borderRadius: radius.pill, backgroundColor: colors.outlineVariant},
   range: {
-    height: TRACK_HEIGHT,
-    marginHorizontal: `${RANGE_MARGIN_PCT}%`,
+    height: 10,
+    marginHorizontal: getOffset(-1),
     borderRadius: radius.pill,
     backgroundColor: colors.success,
-    opacity: 0.45,
   },
   marker: {
     position: 'absolute',
