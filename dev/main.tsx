@@ -25,4 +25,6 @@ async function renderPreview(): Promise<void> {
   root.render(<App services={services} />);
 }
 
+// The benchmark reads this mark and 'app-start'.
+performance.mark('script-evaluated');
 renderPreview();

@@ -94,7 +94,7 @@ test('a blank sheet waits on Home until it is assigned', async ({page}) => {
   await openTab(page, 'Home');
   await expect(getVisibleText(page, 'Waiting for a client')).toBeVisible();
 
-  await pressButton(page, /3 trials/);
+  await pressButton(page, /Under 1 min/);
   await pressButton(page, 'Assign');
   await pressButton(page, 'Amara Okafor');
   await pressButton(page, 'Assign to Amara');

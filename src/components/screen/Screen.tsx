@@ -74,7 +74,7 @@ export function Screen({
         },
       ]}>
       <ScreenHeader {...headerProps} />
-      {layout === 'scroll' && <ScrollView {...scrollProps} />}
+      {layout === 'scroll' && <ScrollView tabIndex={0} {...scrollProps} />}
       {layout === 'form' && (
         <KeyboardAwareScrollView
           bottomOffset={footerHeight + spacing.xl}
