@@ -1,5 +1,5 @@
-jest.mock('wink-lemmatizer', () => {
-  throw new Error('wink-lemmatizer was evaluated');
+jest.mock('../../../src/assets/lexicon.json', () => {
+  throw new Error('lexicon.json was evaluated');
 });
 
 it('does not evaluate the lexicon when the app is imported', () => {

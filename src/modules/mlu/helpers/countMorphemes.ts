@@ -1,4 +1,4 @@
-// This file evaluates the WordNet lexicon (3 MB). Load it only with import().
+// Importing this file builds the word sets of the lexicon. Load it only with import().
 import {sumBy} from '@helpers/collections';
 import {
   isFiller,

@@ -1,4 +1,5 @@
-import lemmatizer from 'wink-lemmatizer';
+import lexicon from '@assets/lexicon.json';
+import {createWordSet} from '@helpers/createWordSet';
 import {
   BARE_CONTRACTION_PATTERN,
   DETERMINERS,
@@ -11,6 +12,10 @@ import {
 
 type Suffix = 's' | 'ed' | 'ing';
 
+const VERBS = createWordSet(lexicon.verbs);
+/** Only the nouns whose plural is ambiguous; see scripts/generateLexicon.mjs. */
+const NOUNS = createWordSet(lexicon.nouns);
+const IRREGULAR_VERB_FORMS = createWordSet(lexicon.irregularVerbForms);
 const CLITIC_PATTERN = /^(.+?)(n't|'s|'re|'m|'ll|'ve|'d)$/;
 const SUFFIX_PATTERN = /^.{2,}?(s|ed|ing)$/;
 
@@ -21,7 +26,7 @@ function listStemCandidates(word: string, suffix: Suffix): string[] {
     case 's':
       return [
         stem,
-        stem.replace(/e$/, ''),
+        stem.replace(/(s|x|z|ch|sh|o)e$/, '$1'),
         stem.replace(/ie$/, 'y'),
         stem.replace(/ve$/, 'f'),
         stem.replace(/ve$/, 'fe'),
@@ -41,18 +46,17 @@ function listStemCandidates(word: string, suffix: Suffix): string[] {
 }
 
 function isVerb(word: string): boolean {
-  return lemmatizer.verb(`${word}s`) === word;
+  return VERBS.has(word) || IRREGULAR_VERBS.has(word);
 }
 
 function findPluralOrThirdPersonStem(word: string): string | undefined {
   if (word.endsWith('ss')) {
     return undefined;
   }
-  const lemmas = [lemmatizer.verb(word), lemmatizer.noun(word)];
   const candidates = listStemCandidates(word, 's');
-  // WordNet lacks names and nursery words ("Legos", "duckies").
+  // Any other word in -s is a plural, unless it ends like "tennis" or "cactus".
   const stem =
-    candidates.find(candidate => lemmas.includes(candidate)) ??
+    candidates.find(candidate => isVerb(candidate) || NOUNS.has(candidate)) ??
     (/[aiu]s$/.test(word) ? undefined : candidates[0]);
   return stem && !IRREGULAR_NOUNS.has(stem) ? stem : undefined;
 }
@@ -72,8 +76,7 @@ function findStem(word: string, suffix: Suffix): string | undefined {
   const isOverRegularized =
     irregularVerb !== undefined ||
     // "broked" and "wented" add -ed to a form that is already past.
-    (!knownVerb &&
-      candidates.some(stem => IRREGULAR_VERBS.has(lemmatizer.verb(stem))));
+    (!knownVerb && candidates.some(stem => IRREGULAR_VERB_FORMS.has(stem)));
   return isOverRegularized ? undefined : verb;
 }
 
