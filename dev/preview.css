@@ -69,3 +69,9 @@ dialog button,
 textarea {
   field-sizing: content;
 }
+
+/* A covered stack screen keeps its layout on a phone. Without it, a virtualised list there measures its rows as 0 high and mounts them all. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
