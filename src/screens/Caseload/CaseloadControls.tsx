@@ -17,6 +17,8 @@ import {spacing} from '@styles/tokens';
 interface CaseloadControlsProps {
   filter: CaseloadFilter;
   sortOrder: CaseloadSortOrder;
+  /** Hides the counts, so that all three filters fit. */
+  isNarrow: boolean;
   onFilterChange: (filter: CaseloadFilter) => void;
   onSortOrderChange: (sortOrder: CaseloadSortOrder) => void;
 }
@@ -24,6 +26,7 @@ interface CaseloadControlsProps {
 export const CaseloadControls = memo(function CaseloadControlsContent({
   filter,
   sortOrder,
+  isNarrow,
   onFilterChange,
   onSortOrderChange,
 }: CaseloadControlsProps): ReactNode {
@@ -44,7 +47,8 @@ export const CaseloadControls = memo(function CaseloadControlsContent({
           {CASELOAD_FILTERS.map(option => (
             <Chip
               key={option}
-              label={labels[option]}
+              label={isNarrow ? strings.filters[option] : labels[option]}
+              accessibilityLabel={labels[option]}
               isSelected={option === filter}
               onPress={() => onFilterChange(option)}
             />

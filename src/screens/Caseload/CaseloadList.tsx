@@ -8,7 +8,7 @@ import {
   useState,
   type ReactNode,
 } from 'react';
-import {Keyboard, StyleSheet} from 'react-native';
+import {Keyboard, StyleSheet, useWindowDimensions} from 'react-native';
 import {Banner} from '@components/Banner';
 import {SearchField} from '@components/fields/SearchField';
 import {PanelSegment} from '@components/PanelSegment';
@@ -29,10 +29,15 @@ import {spacing} from '@styles/tokens';
 import {CaseloadControls} from './CaseloadControls';
 import {NoMatchingClients} from './NoMatchingClients';
 
+/** Compared with the window width ÷ font scale. */
+const MIN_FULL_ROW_WIDTH = 350;
+
 export function CaseloadList(): ReactNode {
   const navigation = useNavigation();
   const startSession = useStartSession();
   const today = useToday();
+  const {width, fontScale} = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_FULL_ROW_WIDTH;
   const list = useRef<FlashListRef<CaseloadEntry>>(null);
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<CaseloadFilter>('active');
@@ -80,6 +85,7 @@ export function CaseloadList(): ReactNode {
       <CaseloadControls
         filter={filter}
         sortOrder={sortOrder}
+        isNarrow={isNarrow}
         onFilterChange={setFilter}
         onSortOrderChange={setSortOrder}
       />
@@ -118,6 +124,7 @@ export function CaseloadList(): ReactNode {
               entry={item}
               sortOrder={sortOrder}
               today={today}
+              isNarrow={isNarrow}
               onOpen={openClient}
               onStartSession={startClientSession}
             />

@@ -52,7 +52,7 @@ export function CriterionFields({
         name="baselineDescription"
         label={fields.baselineDescription}
         placeholder={strings.baselinePlaceholder}
-        onNext={() => setFocus('requiredSessionCount')}
+        multiline
       />
       <FormChoiceChips
         control={control}

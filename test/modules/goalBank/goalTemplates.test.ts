@@ -67,6 +67,12 @@ it('fills each template into a valid goal without blanks', () => {
   }
 });
 
+it('assumes no pronoun for the client', () => {
+  expect(JSON.stringify(GOAL_TEMPLATES)).not.toMatch(
+    /\b(he|she|they|his|her|their)\b/,
+  );
+});
+
 it('keeps a typed value literal', () => {
   const values = {
     ...toTemplateFormValues(blendTemplate),

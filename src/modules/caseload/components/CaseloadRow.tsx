@@ -16,6 +16,8 @@ interface CaseloadRowProps {
   entry: CaseloadEntry;
   sortOrder: CaseloadSortOrder;
   today: CalendarDate;
+  /** Drops the avatar, to leave the width to the text. */
+  isNarrow: boolean;
   onOpen: (clientId: string) => void;
   onStartSession: (clientId: string) => void;
 }
@@ -24,6 +26,7 @@ export const CaseloadRow = memo(function CaseloadRowContent({
   entry,
   sortOrder,
   today,
+  isNarrow,
   onOpen,
   onStartSession,
 }: CaseloadRowProps): ReactNode {
@@ -36,7 +39,7 @@ export const CaseloadRow = memo(function CaseloadRowContent({
       title={name}
       subtitle={description}
       numberOfLines={2}
-      leading={<ClientAvatar client={client} />}
+      leading={!isNarrow && <ClientAvatar client={client} />}
       accessibilityLabel={[
         name,
         description,

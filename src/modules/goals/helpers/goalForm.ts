@@ -29,7 +29,7 @@ export const goalFormSchema = goalSchema
       isInteger: false,
       message: errors.baselinePct,
     }),
-    baselineDescription: lineSchema,
+    baselineDescription: paragraphSchema,
     targetPct: createRequiredNumberSchema({
       minimum: 1,
       maximum: 100,
