@@ -150,3 +150,17 @@ test('MLU samples', async ({page}) => {
   await expect(getField(page, 'Utterance')).toBeVisible();
   await captureScreen(page, 'mlu-sample');
 });
+
+test('progress charts', async ({page}) => {
+  await openApp(page);
+  await openClientTab(page, /^Noah/, 'Progress');
+  await page.getByRole('img', {name: /^%SLD over samples/}).click();
+  await getButton(page, 'Take one, MLU').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'progress-fluency');
+  await pressButton(page, 'Back');
+
+  await pressButton(page, /^Amara/);
+  await openTab(page, 'Progress');
+  await getVisibleText(page, /^Mean ± 1 SD/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'progress-mlu');
+});

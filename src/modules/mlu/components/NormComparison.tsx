@@ -1,18 +1,14 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '@components/AppText';
-import {NormScale} from '@components/NormScale';
+import {RangeBar} from '@components/RangeBar';
 import {Row} from '@components/Row';
 import {mluStrings} from '@locales/mlu';
 import {formatAgeMonths} from '@modules/clients';
 import {layoutStyles} from '@styles/layoutStyles';
 import {spacing} from '@styles/tokens';
 import {formatMlu} from '../helpers/calculateMlu';
-import {
-  calculateZScore,
-  findMluNorm,
-  findNormPosition,
-} from '../helpers/mluNorms';
+import {findMluNorm, findNormPosition} from '../helpers/mluNorms';
 import {NormPositionBadge} from './NormPositionBadge';
 
 const strings = mluStrings.norm;
@@ -47,7 +43,7 @@ export function NormComparison({
         </AppText>
         {position && <NormPositionBadge position={position} />}
       </Row>
-      <NormScale zScore={mlu === null ? null : calculateZScore(mlu, norm)} />
+      <RangeBar minimum={norm.minimum} maximum={norm.maximum} value={mlu} />
       <AppText variant="caption" color="onSurfaceVariant">
         {strings.source(formatMlu(norm.mean), norm.sourceCitation)}
       </AppText>

@@ -43,7 +43,3 @@ export function findNormPosition(
   }
   return mlu > norm.maximum ? 'above' : 'within';
 }
-
-export function calculateZScore(mlu: number, {mean, maximum}: MluNorm): number {
-  return (mlu - mean) / (maximum - mean);
-}
