@@ -171,7 +171,11 @@ function createRepeatMatcher(
 export function parseRows(sheet: Sheet, options: ParseOptions): ParsedRows {
   const {layout} = options;
   const isRepeated = createRepeatMatcher(sheet, layout);
-  const dataRows = listDataRows(sheet, layout).filter(row => !isRepeated(row));
+  const dataRows = listDataRows(sheet, layout).filter(
+    row =>
+      row.cells.some((cell, index) => cell && layout.fields[index]) &&
+      !isRepeated(row),
+  );
   const headerWidth = sheet.rows[layout.headerIndex]?.cells.length ?? Infinity;
   const hasFractionalBaselines = dataRows.some(row =>
     getCells(row, layout, 'baseline').some(isFraction),
