@@ -2,8 +2,10 @@ import type {Page} from '@playwright/test';
 import {
   chooseOption,
   getButton,
+  getField,
   getVisibleText,
   openApp,
+  openTab,
   pressButton,
   setCondition,
 } from '../support/actions';
@@ -24,6 +26,25 @@ test('fresh install', async ({page}) => {
   await captureScreen(page, 'home-empty');
 });
 
+test('first client, with an unassigned session', async ({page}) => {
+  await openApp(page, {scenario: 'empty'});
+  await pressButton(page, 'Add your first client');
+  await getField(page, 'First name').fill('Ada');
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Back');
+  await openTab(page, 'Caseload');
+  await pressButton(page, 'More options');
+  await pressButton(page, /blank/i);
+  await pressButton(page, /^Correct, /);
+  await pressButton(page, 'Finish');
+  await pressButton(page, 'Back');
+  await openTab(page, 'Home');
+  await expect(getVisibleText(page, 'Waiting for a client')).toBeVisible();
+  await captureScreen(page, 'home-unassigned');
+  await pressButton(page, 'Schedule');
+  await captureScreen(page, 'schedule-empty');
+});
+
 test('dashboard and attendance', async ({page}) => {
   await openApp(page);
   await expect(getVisibleText(page, 'Accuracy by domain')).toBeAttached();
@@ -42,7 +63,7 @@ test('dashboard and attendance', async ({page}) => {
   await captureScreen(page, 'home-missed-reason');
   await pressButton(page, 'Client absent');
   await pressButton(page, /^Start, .*9:15 AM$/);
-  await pressButton(page, /^Minimi[sz]e/);
+  await pressButton(page, /^Minimize/);
   await getButton(page, 'Resume session').scrollIntoViewIfNeeded();
   await captureScreen(page, 'home-in-progress');
 });

@@ -105,7 +105,7 @@ describe('limits and refusals', () => {
 
   it.each<[string, () => string | Uint8Array, RegExp]>([
     ['5,001 rows', () => buildNameRows(5001), /more than 5,000 rows/],
-    ['703 columns', () => `Name\nAda${','.repeat(702)}`, /702 columns/],
+    ['703 columns', () => `Name,DOB\nAda${','.repeat(702)}`, /702 columns/],
     ['an empty file', () => '', /no rows/],
     ['a header without rows', () => HEADER, /no rows/],
     ['an unclosed quotation mark', () => 'Name\nAda\n"Ben\nCy', /Row 3/],
