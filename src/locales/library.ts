@@ -15,6 +15,8 @@ export const libraryStrings = {
   },
   billing: {title: 'Billing', description: 'CPT and ICD-10 codes'},
   billingMatches: (count: number): string => formatCount(count, 'billing code'),
+  showMore: (count: number): string =>
+    `Show ${formatCount(count, 'more topic')}`,
   noMatchTitle: 'Nothing found',
   noMatchMessage:
     'Try fewer words or another term, such as “fronting”, “IDDSI” or “Lidcombe”.',

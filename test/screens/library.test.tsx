@@ -67,6 +67,17 @@ describe('Library', () => {
     expect(screen.getByRole('button', {name: /^92526/})).toBeOnTheScreen();
   });
 
+  it('shows the remaining matches on request', async () => {
+    await openLibrary();
+    await typeText('Search the library', 'dialect');
+
+    await pressButton(/^Show \d more topics$/);
+
+    expect(
+      screen.getByRole('button', {name: 'Speech sound norms'}),
+    ).toBeOnTheScreen();
+  });
+
   it('says when nothing matches', async () => {
     await openLibrary();
 

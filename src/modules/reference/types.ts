@@ -109,4 +109,10 @@ export interface TopicMatch {
   excerpt: TextSegment[];
 }
 
-export type SearchTopics = (query: string) => TopicMatch[];
+export interface TopicSearchResult {
+  /** The best matches, up to `limit`. */
+  matches: TopicMatch[];
+  totalCount: number;
+}
+
+export type SearchTopics = (query: string, limit?: number) => TopicSearchResult;

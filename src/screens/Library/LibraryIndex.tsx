@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
-import {memo, type ReactNode} from 'react';
-import {ScrollView, StyleSheet} from 'react-native';
+import type {ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
 import {Row} from '@components/Row';
 import {SectionHeading} from '@components/SectionHeading';
 import {libraryStrings as strings} from '@locales/library';
@@ -10,14 +10,11 @@ import {
   TopicListPanel,
 } from '@modules/reference';
 import {ToolTile} from '@screens/Tools/ToolTile';
-import {spacing} from '@styles/tokens';
 
-export const LibraryIndex = memo(function LibraryIndexContent(): ReactNode {
+export function LibraryIndex(): ReactNode {
   const navigation = useNavigation();
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}>
+    <>
       <Row gap="md" isWrapping style={styles.grid}>
         {REFERENCE_CATEGORIES.map(categoryId => (
           <ToolTile
@@ -36,11 +33,10 @@ export const LibraryIndex = memo(function LibraryIndexContent(): ReactNode {
       </Row>
       <SectionHeading title={strings.quickLookup} />
       <TopicListPanel isListed={topic => topic.isFeatured === true} />
-    </ScrollView>
+    </>
   );
-});
+}
 
 const styles = StyleSheet.create({
-  content: {gap: spacing.md, paddingBottom: spacing.lg},
   grid: {alignItems: 'stretch'},
 });

@@ -9,6 +9,21 @@ import {StackedTable} from './StackedTable';
 /** The screen's and the panel's padding, on both sides. */
 const HORIZONTAL_INSET = 4 * spacing.lg;
 
+/** Text after a colon, such as an example, goes on a second, lighter line. */
+function renderRowTitle(cell: string): ReactNode {
+  const [title, detail] = cell.split(': ');
+  return (
+    <>
+      {title}
+      {detail && (
+        <AppText variant="bodySmall" color="onSurfaceVariant">
+          {`\n${detail}`}
+        </AppText>
+      )}
+    </>
+  );
+}
+
 /** A grid when the columns fit, and otherwise stacked. `rows[0]` is the header. */
 export function ReferenceTable({rows}: {rows: string[][]}): ReactNode {
   const styles = useStyles();
@@ -44,7 +59,7 @@ export function ReferenceTable({rows}: {rows: string[][]}): ReactNode {
               role="cell"
               variant={index === 0 ? 'label' : 'bodySmall'}
               style={[styles.cell, columns[index]]}>
-              {cell}
+              {index === 0 ? renderRowTitle(cell) : cell}
             </AppText>
           ))}
         </View>

@@ -73,7 +73,7 @@ export async function createTopicSearch(
 
   await index.addAllAsync(topics, {chunkSize: 1});
 
-  return query => {
+  return (query, limit) => {
     const text = listTerms(query).slice(0, MAX_QUERY_TERM_COUNT).join(' ');
     const exactResults = index.search(text);
     // Typo tolerance is a fallback, so "FEES" does not also list "feel".
@@ -81,9 +81,10 @@ export async function createTopicSearch(
       exactResults.length > 0
         ? exactResults
         : index.search(text, {fuzzy: getEditDistance});
-    return results.flatMap(result => {
+    const matches = results.slice(0, limit).flatMap(result => {
       const entry = entriesById.get(result.id);
       return entry ? [createMatch(entry, result)] : [];
     });
+    return {matches, totalCount: results.length};
   };
 }

@@ -12,16 +12,22 @@ function splitWords(text: string): string[] {
   return text.split(WORD);
 }
 
+/** Most words need no Unicode normalization, which is slow without a JIT. */
+function toTerm(word: string): string {
+  return /^\w+$/.test(word) ? word.toLowerCase() : normalizeSearchText(word);
+}
+
 export function listTerms(text: string): string[] {
-  return splitWords(normalizeSearchText(text)).filter(
-    (_part, index) => index % 2 === 1,
-  );
+  return splitWords(text)
+    .filter((_part, index) => index % 2 === 1)
+    .map(toTerm)
+    .filter(Boolean);
 }
 
 function markMatches(text: string, terms: string[]): TextSegment[] {
   return splitWords(text).map((part, index) => ({
     text: part,
-    isMatch: index % 2 === 1 && terms.includes(normalizeSearchText(part)),
+    isMatch: index % 2 === 1 && terms.includes(toTerm(part)),
   }));
 }
 
