@@ -87,15 +87,15 @@ export const referenceTopicSchema = z.strictObject({
 export type ReferenceTopic = z.infer<typeof referenceTopicSchema>;
 export type ReferenceCategory = (typeof REFERENCE_CATEGORIES)[number];
 export type IpaSound = z.infer<typeof ipaSoundSchema>;
-export type Figure = z.infer<typeof figureSchema>;
-export type FigureProps<Type extends Figure['type']> = {
-  figure: Extract<Figure, {type: Type}>;
+export type TopicFigure = z.infer<typeof figureSchema>;
+export type FigureProps<Type extends TopicFigure['type']> = {
+  figure: Extract<TopicFigure, {type: Type}>;
 };
 
 export interface TopicSection {
   heading: string;
   markdown: string;
-  figure?: Figure;
+  figure?: TopicFigure;
 }
 
 export interface TextSegment {

@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import type {SessionRecord} from '@modules/sessions';
+import {isAttended, type SessionRecord} from '@modules/sessions';
 import {BillingGuide} from './BillingGuide';
 
 /** The collapsible guide of a session summary. A missed session has none. */
@@ -8,9 +8,9 @@ export function BillingGuidePanel({
 }: {
   record: SessionRecord;
 }): ReactNode {
-  const {id, attendanceStatus} = record.session;
+  const {session} = record;
   // The key drops typed text when a group summary switches to another member.
   return (
-    attendanceStatus === 'attended' && <BillingGuide key={id} record={record} />
+    isAttended(session) && <BillingGuide key={session.id} record={record} />
   );
 }

@@ -4,6 +4,7 @@ import type {Goal, GoalDomain} from '@modules/goals';
 import {
   countTrials,
   DISORDER_AREAS,
+  isAttended,
   type DisorderArea,
   type SessionRecord,
 } from '@modules/sessions';
@@ -52,10 +53,10 @@ export function getTreatmentMinutes(
   record: SessionRecord,
   goalsById: Record<string, Goal>,
 ): MinutesByArea {
-  const {attendanceStatus, durationSec, minutesByDisorderArea} = record.session;
+  const {durationSec, minutesByDisorderArea} = record.session;
   const sessionMinutes = toWholeMinutes(durationSec);
   if (
-    attendanceStatus !== 'attended' ||
+    !isAttended(record.session) ||
     sessionMinutes === 0 ||
     sumMinutes(minutesByDisorderArea) > sessionMinutes
   ) {

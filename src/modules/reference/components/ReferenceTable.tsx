@@ -1,13 +1,11 @@
 import type {ReactNode} from 'react';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 import {AppText} from '@components/AppText';
 import {createThemedStyles} from '@styles/theme';
-import {sizes, spacing} from '@styles/tokens';
+import {spacing} from '@styles/tokens';
 import {COLUMN_GAP, layOutColumns} from '../helpers/layOutColumns';
+import {usePanelMetrics} from '../hooks/usePanelMetrics';
 import {StackedTable} from './StackedTable';
-
-/** The screen's and the panel's padding, on both sides. */
-const HORIZONTAL_INSET = 4 * spacing.lg;
 
 /** Text after a colon, such as an example, goes on a second, lighter line. */
 function renderRowTitle(cell: string): ReactNode {
@@ -27,12 +25,8 @@ function renderRowTitle(cell: string): ReactNode {
 /** A grid when the columns fit, and otherwise stacked. `rows[0]` is the header. */
 export function ReferenceTable({rows}: {rows: string[][]}): ReactNode {
   const styles = useStyles();
-  const {width, fontScale} = useWindowDimensions();
-  const columns = layOutColumns(
-    rows,
-    Math.min(width, sizes.maxContentWidth) - HORIZONTAL_INSET,
-    fontScale,
-  );
+  const {contentWidth, fontScale} = usePanelMetrics();
+  const columns = layOutColumns(rows, contentWidth, fontScale);
   if (!columns) {
     return <StackedTable rows={rows} />;
   }

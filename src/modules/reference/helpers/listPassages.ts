@@ -1,6 +1,6 @@
 import {joinDetails} from '@helpers/text';
 import {libraryStrings} from '@locales/library';
-import type {Figure, ReferenceTopic} from '../types';
+import type {TopicFigure, ReferenceTopic} from '../types';
 import {splitSections} from './splitSections';
 
 const TABLE_DIVIDER = /^[-|]+$/;
@@ -11,7 +11,7 @@ function toPlainText(markdownLine: string): string {
   return joinDetails(text.split('|').map(cell => cell.trim()));
 }
 
-function listFigurePassages(figure: Figure): string[] {
+function listFigurePassages(figure: TopicFigure): string[] {
   switch (figure.type) {
     case 'acquisition':
       // The topic's table lists the same consonants.

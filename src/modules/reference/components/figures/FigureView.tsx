@@ -1,12 +1,12 @@
 import type {ReactNode} from 'react';
-import type {Figure} from '../../types';
+import type {TopicFigure} from '../../types';
 import {AcquisitionChart} from './AcquisitionChart';
 import {Checklist} from './Checklist';
 import {IddsiLevels} from './IddsiLevels';
 import {IpaGrid} from './IpaGrid';
 import {WordList} from './WordList';
 
-export function FigureView({figure}: {figure: Figure}): ReactNode {
+export function FigureView({figure}: {figure: TopicFigure}): ReactNode {
   switch (figure.type) {
     case 'acquisition':
       return <AcquisitionChart figure={figure} />;

@@ -1,11 +1,12 @@
 import type {ReactNode} from 'react';
-import {ScrollView, useWindowDimensions, View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 import {AppText} from '@components/AppText';
 import {Row} from '@components/Row';
 import {libraryStrings} from '@locales/library';
 import {layoutStyles} from '@styles/layoutStyles';
 import {createThemedStyles} from '@styles/theme';
 import {radius, spacing} from '@styles/tokens';
+import {usePanelMetrics} from '../../hooks/usePanelMetrics';
 import type {FigureProps, IpaSound} from '../../types';
 
 const strings = libraryStrings.ipa;
@@ -27,7 +28,7 @@ export function IpaGrid({
   figure: {columns, rows},
 }: FigureProps<'ipaGrid'>): ReactNode {
   const styles = useStyles();
-  const {width, fontScale} = useWindowDimensions();
+  const {contentWidth, fontScale} = usePanelMetrics();
   const rowNameStyle = {width: ROW_NAME_WIDTH * fontScale};
   const hasVoicelessSounds = rows.some(row =>
     row.cells.flat().some(sound => sound.isVoiceless),
@@ -81,7 +82,7 @@ export function IpaGrid({
 
   return (
     <>
-      {minWidth > width - 4 * spacing.lg ? (
+      {minWidth > contentWidth ? (
         <ScrollView horizontal>{grid}</ScrollView>
       ) : (
         grid
