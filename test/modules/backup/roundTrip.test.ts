@@ -3,7 +3,11 @@ import fc from 'fast-check';
 import {defineStoredValue} from '@database/defineStoredValue';
 import {BACKUP_TABLES, exportBackup} from '@modules/backup';
 import {clientTable, saveClient} from '@modules/clients';
-import {selectOpenSheet, setSheetStopwatch} from '@modules/dataSheet';
+import {
+  saveDraft,
+  selectOpenSheet,
+  setSheetStopwatch,
+} from '@modules/dataSheet';
 import {fluencySampleTable} from '@modules/fluency';
 import {goalTable} from '@modules/goals';
 import {saveSessionRecord} from '@modules/sessions';
@@ -195,12 +199,15 @@ describe('restore', () => {
     const {dispatch} = target.store;
     await dispatch(setSheetStopwatch(startStopwatch(IDLE_STOPWATCH, NOW)));
     const backup = await openBytes(target, await exportBytes(source));
+    const {files} = target.services;
+    const {readText} = files;
+    jest.spyOn(files, 'readText').mockImplementation(path => {
+      dispatch(checkpointSheetStopwatch());
+      return readText(path);
+    });
 
-    await dispatch(
-      restoreBackup(backup, () =>
-        Promise.resolve().then(() => dispatch(checkpointSheetStopwatch())),
-      ),
-    );
+    await dispatch(restoreBackup(backup, jest.fn()));
+    await dispatch(saveDraft());
 
     expect(await readRecords(target)).toEqual(await readRecords(source));
   });
