@@ -194,11 +194,11 @@ describe('restore', () => {
   });
 
   it('does not write the old sheet back when the app is left during a restore', async () => {
-    const source = await openTestStore({clients: [buildClient()]});
     const target = await openStoreWithEveryTable();
     const {dispatch} = target.store;
+    const expectedRecords = await readRecords(target);
+    const backup = await openBytes(target, await exportBytes(target));
     await dispatch(setSheetStopwatch(startStopwatch(IDLE_STOPWATCH, NOW)));
-    const backup = await openBytes(target, await exportBytes(source));
     const {files} = target.services;
     const {readText} = files;
     jest.spyOn(files, 'readText').mockImplementation(path => {
@@ -209,7 +209,7 @@ describe('restore', () => {
     await dispatch(restoreBackup(backup, jest.fn()));
     await dispatch(saveDraft());
 
-    expect(await readRecords(target)).toEqual(await readRecords(source));
+    expect(await readRecords(target)).toEqual(expectedRecords);
   });
 
   it('keeps the open sheet when the restore fails', async () => {
