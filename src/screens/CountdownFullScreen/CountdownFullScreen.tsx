@@ -1,5 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
-import type {ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {
   useSafeAreaFrame,
@@ -17,7 +17,7 @@ import {
 } from '@modules/timers';
 import {layoutStyles} from '@styles/layoutStyles';
 import {createThemedStyles} from '@styles/theme';
-import {spacing} from '@styles/tokens';
+import {sizes, spacing} from '@styles/tokens';
 import {calculateLayout} from './calculateLayout';
 import {FullScreenToolbar} from './FullScreenToolbar';
 
@@ -27,11 +27,16 @@ export function CountdownFullScreen(): ReactNode {
   const frame = useSafeAreaFrame();
   const {top, right, bottom, left} = useSafeAreaInsets();
   const countdown = useAppSelector(selectCountdown);
+  // The buttons wrap onto a second line with large text.
+  const [buttonsHeight, setButtonsHeight] = useState(
+    sizes.button + 2 * spacing.sm,
+  );
   useScreenAwake(useIsFocused());
 
   const {isLandscape, diskDiameter, digitsStyle} = calculateLayout(
     frame.width - left - right - 2 * spacing.lg,
     frame.height - top - bottom - 2 * spacing.sm,
+    buttonsHeight,
     countdown,
   );
   const disk = <CountdownDisk countdown={countdown} diameter={diskDiameter} />;
@@ -69,7 +74,9 @@ export function CountdownFullScreen(): ReactNode {
             </AppText>
           </View>
         </View>
-        <View style={[layoutStyles.column, styles.buttons]}>
+        <View
+          onLayout={event => setButtonsHeight(event.nativeEvent.layout.height)}
+          style={[layoutStyles.column, styles.buttons]}>
           <CountdownButtons />
         </View>
       </View>

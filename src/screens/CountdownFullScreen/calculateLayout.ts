@@ -4,8 +4,8 @@ import {countdownStrings} from '@locales/timers';
 import type {Countdown} from '@modules/timers';
 import {spacing} from '@styles/tokens';
 
-/** The toolbar, the end time and the buttons. */
-const CONTROLS_HEIGHT = 170;
+/** The toolbar and the end time. */
+const FIXED_CONTENT_HEIGHT = 96;
 /** An upper bound for the mean advance of a character in Inter Bold, in em. */
 const CHARACTER_WIDTH_EM = 0.62;
 const LINE_HEIGHT_EM = 1.2;
@@ -20,10 +20,11 @@ interface FullScreenLayout {
 export function calculateLayout(
   width: number,
   height: number,
+  buttonsHeight: number,
   {status, totalMs}: Countdown,
 ): FullScreenLayout {
   const isLandscape = width > height;
-  const displayHeight = height - CONTROLS_HEIGHT;
+  const displayHeight = height - FIXED_CONTENT_HEIGHT - buttonsHeight;
   const diskDiameter = isLandscape
     ? Math.min(height, width * 0.45)
     : Math.min(width, displayHeight * 0.68);

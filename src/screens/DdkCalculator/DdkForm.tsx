@@ -100,5 +100,5 @@ export function DdkForm({
 }
 
 const styles = StyleSheet.create({
-  saveButton: {width: '36%'},
+  saveButton: {minWidth: '32%'},
 });

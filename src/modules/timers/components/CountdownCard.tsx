@@ -94,5 +94,5 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.surface,
   },
   finishedCard: {backgroundColor: colors.successContainer},
-  actions: {marginRight: -spacing.sm},
+  actions: {marginLeft: 'auto', marginRight: -spacing.sm},
 }));
