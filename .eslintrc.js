@@ -59,7 +59,7 @@ module.exports = {
   root: true,
   extends: '@react-native',
   plugins: ['import'],
-  ignorePatterns: ['android', 'ios', 'screenshots', '.cache', '!.*.js'],
+  ignorePatterns: ['android', 'ios', '/screenshots', '.cache', '!.*.js'],
   settings: {
     'import/extensions': ['.ts', '.tsx'],
     'import/parsers': {'@typescript-eslint/parser': ['.ts', '.tsx']},

@@ -67,8 +67,3 @@ export function discardSheet(): AppThunk {
       dispatch(draftLoaded(EMPTY_DRAFT));
     });
 }
-
-/** Runs a thunk that replaces the database's contents and reloads the draft. */
-export function runBetweenDraftWrites(thunk: AppThunk): AppThunk {
-  return dispatch => enqueueWrite(() => dispatch(thunk));
-}
