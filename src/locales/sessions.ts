@@ -71,6 +71,7 @@ export const sessionStrings = {
     notes: 'Notes',
   },
   timeline: {
+    pastSession: 'Past session',
     logPast: 'Log past session',
     today: 'Today',
     logMissed: 'Log missed',

@@ -3,7 +3,6 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {GestureDetector, useTapGesture} from 'react-native-gesture-handler';
 import Svg, {Circle} from 'react-native-svg';
 import {formatFullDate} from '@helpers/dateFormats';
-import {useLazyModule} from '@hooks/useLazyModule';
 import {chartStrings} from '@locales/charts';
 import type {ColorName} from '@styles/colors';
 import {useAppTheme} from '@styles/theme';
@@ -23,14 +22,12 @@ import type {
   TrendReferenceLine,
   ValueDomain,
 } from './trendTypes';
+import {useTrendSeries} from './useTrendSeries';
 
 export type {TrendBand, TrendPoint, TrendReferenceLine};
 
 /** The padding of a screen and of a panel, on both sides. */
 const HORIZONTAL_PADDING = 4 * spacing.lg;
-
-// Loading on first use keeps victory-native out of start-up.
-const loadTrendSeries = () => import('./TrendSeries');
 
 interface TrendChartProps {
   /** Names the chart for screen readers, and titles its data list. */
@@ -57,7 +54,7 @@ export function TrendChart({
   color = 'primary',
 }: TrendChartProps): ReactNode {
   const {colors} = useAppTheme();
-  const TrendSeries = useLazyModule(loadTrendSeries)?.TrendSeries;
+  const TrendSeries = useTrendSeries();
   const windowWidth = useWindowDimensions().width;
   // The estimate is exact in a panel, which saves a second render.
   const [width, setWidth] = useState(

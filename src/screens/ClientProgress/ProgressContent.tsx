@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactNode} from 'react';
 import {Button} from '@components/Button';
+import {useTrendSeries} from '@components/charts/useTrendSeries';
 import {Row} from '@components/Row';
 import {QueryView} from '@components/states/QueryView';
 import {useToday} from '@hooks/useToday';
@@ -22,6 +23,8 @@ export function ProgressContent({client}: {client: Client}): ReactNode {
   const navigation = useNavigation();
   const startSession = useStartSession();
   const clientId = client.id;
+  // The chart library loads while the results are read.
+  useTrendSeries();
   const query = useGoalResults(clientId);
   const [range, setRange] = useState(getDefaultRange(client));
   const sinceDate = getRangeStart(range, useToday());

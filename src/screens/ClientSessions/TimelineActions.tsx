@@ -17,7 +17,8 @@ export function TimelineActions({client}: {client: Client}): ReactNode {
   return (
     <Row isWrapping style={styles.row}>
       <Button
-        label={strings.logPast}
+        label={strings.pastSession}
+        accessibilityLabel={strings.logPast}
         icon="plus"
         variant="surface"
         isCompact

@@ -12,7 +12,6 @@ import {
 import {joinDetails} from '@helpers/text';
 import {clinicalTerms} from '@locales/clinicalTerms';
 import {sessionStrings as strings} from '@locales/sessions';
-import {layoutStyles} from '@styles/layoutStyles';
 import {spacing} from '@styles/tokens';
 import {
   countTrials,
@@ -71,11 +70,8 @@ export function SessionRow({
       ])}
       onPress={onPress}>
       {triedTargets.slice(0, MAX_VISIBLE_TARGET_COUNT).map((target, index) => (
-        <Row key={index} style={styles.result}>
-          <AppText
-            variant="bodySmall"
-            numberOfLines={1}
-            style={layoutStyles.fill}>
+        <Row key={index} isWrapping style={styles.result}>
+          <AppText variant="bodySmall" numberOfLines={2} style={styles.label}>
             {target.label}
           </AppText>
           {target.cueLevel && (
@@ -116,7 +112,8 @@ export function SessionRow({
 }
 
 const styles = StyleSheet.create({
-  result: {marginTop: spacing.xxs},
+  result: {justifyContent: 'flex-end', rowGap: 0, marginTop: spacing.xxs},
+  label: {flexGrow: 1, flexShrink: 1, flexBasis: '38%'},
   accuracy: {minWidth: 42, textAlign: 'right'},
   footnote: {marginTop: spacing.xs},
 });
