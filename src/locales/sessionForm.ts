@@ -1,3 +1,4 @@
+import type {ConfirmationRequest} from '@components/feedback/FeedbackContext';
 import {formatCount} from './plural';
 
 export const sessionFormStrings = {
@@ -47,13 +48,13 @@ export const sessionFormStrings = {
     confirmLabel: 'Delete',
     isDestructive: true,
   },
-  longSessionPrompt: (minutes: number) => ({
+  longSessionPrompt: (minutes: number): ConfirmationRequest => ({
     title: `Save a ${minutes}-minute session?`,
     message: 'That is more than three hours.',
     confirmLabel: 'Save anyway',
     cancelLabel: 'Keep editing',
   }),
-  removeTrialsPrompt: (trialCount: number) => ({
+  removeTrialsPrompt: (trialCount: number): ConfirmationRequest => ({
     title: 'Save as missed?',
     message: `A missed session has no counts, so its ${formatCount(trialCount, 'trial')} will be removed.`,
     confirmLabel: 'Remove counts',

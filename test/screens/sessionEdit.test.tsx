@@ -133,7 +133,7 @@ it('asks before a change to missed removes the counts', async () => {
   expect(screen.getByText('Not made up')).toBeOnTheScreen();
 });
 
-it('unlinks goals and asks about the SOAP note on reassignment', async () => {
+it('asks before removing the SOAP note on reassignment', async () => {
   await openEditForm({soapText: 'S: Maya was cheerful.'});
 
   await pressButton('Client, Maya Reyes');
@@ -145,6 +145,45 @@ it('unlinks goals and asks about the SOAP note on reassignment', async () => {
     screen.getByRole('heading', {name: 'Eli Lindqvist'}),
   ).toBeOnTheScreen();
   expect(screen.queryByText(/Maya was cheerful/)).toBeNull();
+});
+
+it('exports nothing of the previous client’s goal text after reassignment', async () => {
+  const eliGoal = buildGoal(eli, {shortLabel: 'Final /k/'});
+  const {services} = await openTodaysSummary({
+    ...setup,
+    goals: [{...goal, shortLabel: ''}, eliGoal],
+    sessionRecords: [
+      buildSessionRecord(maya, [
+        {goalId: goal.id, label: goal.text, correct: 8},
+      ]),
+    ],
+  });
+  await pressButton('Edit session');
+
+  await pressButton('Client, Maya Reyes');
+  await pressButton('Eli Lindqvist');
+  await pressButton('Save');
+  await pressButton('Copy');
+
+  expect(services.clipboard.copyText).toHaveBeenCalledWith(
+    expect.stringContaining('- Articulation: 100% (8 of 8)'),
+  );
+});
+
+it('offers the new client’s goals when no counts were entered', async () => {
+  await openClientHistory('Sessions', {
+    ...setup,
+    goals: [goal, buildGoal(eli, {shortLabel: 'Final /k/'})],
+  });
+  await pressButton('Log past session');
+
+  await pressButton('Client, Maya Reyes');
+  await pressButton('Eli Lindqvist');
+
+  expect(screen.getByLabelText('Target 1')).toHaveDisplayValue('Final /k/');
+  expect(
+    screen.getByRole('button', {name: 'Goal, Final /k/, Final /k/'}),
+  ).toBeOnTheScreen();
 });
 
 it('says when a shorter length clears the billing minutes', async () => {

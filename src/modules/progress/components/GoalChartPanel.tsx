@@ -1,5 +1,5 @@
 import {memo, useMemo, type ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {AppText} from '@components/AppText';
 import {TrendChart} from '@components/charts/TrendChart';
 import {Panel} from '@components/Panel';
@@ -23,6 +23,7 @@ import {
 } from '../helpers/accuracyTrend';
 import {AccuracyChangeBadge} from './AccuracyChangeBadge';
 
+const MIN_TITLE_WIDTH = 136;
 const ACCURACY_DOMAIN = [0, 100] as const;
 const CUE_LEVEL_LABELS = CUE_LEVELS.map(
   level => sessionStrings.shortCueLevels[level],
@@ -38,6 +39,7 @@ export const GoalChartPanel = memo(function GoalChartPanelView({
   goal,
   results,
 }: GoalChartPanelProps): ReactNode {
+  const {fontScale} = useWindowDimensions();
   const points = useMemo(() => results.map(createAccuracyPoint), [results]);
   const change = calculateAccuracyChange(goal.baselinePct, points);
   const latestPoint = points.at(-1);
@@ -45,7 +47,7 @@ export const GoalChartPanel = memo(function GoalChartPanelView({
   return (
     <Panel style={styles.panel}>
       <Row isWrapping>
-        <View style={styles.title}>
+        <View style={[styles.title, {flexBasis: MIN_TITLE_WIDTH * fontScale}]}>
           <AppText role="heading" variant="heading" numberOfLines={3}>
             {label}
           </AppText>
@@ -72,5 +74,5 @@ export const GoalChartPanel = memo(function GoalChartPanelView({
 
 const styles = StyleSheet.create({
   panel: {gap: spacing.sm},
-  title: {flexGrow: 1, flexShrink: 1, flexBasis: 140},
+  title: {flexGrow: 1, flexShrink: 1},
 });

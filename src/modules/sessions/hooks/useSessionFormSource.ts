@@ -1,14 +1,14 @@
 import {useCallback} from 'react';
 import type {Executor} from '@database/types';
 import {useDatabaseQuery, type Query} from '@hooks/useDatabaseQuery';
-import {goalTable, isGoalActive} from '@modules/goals';
+import {goalTable} from '@modules/goals';
 import {
   formatTimingValues,
   type SessionFormValues,
 } from '../helpers/sessionFormSchema';
 import {
   BLANK_TARGET,
-  createGoalTargetValues,
+  createNewTargets,
   createStoredFormValues,
 } from '../helpers/sessionFormValues';
 import {
@@ -32,7 +32,7 @@ export interface SessionFormSource {
   defaultValues: SessionFormValues;
 }
 
-async function listGoalTargetValues(
+async function loadNewTargets(
   executor: Executor,
   clientId: string,
 ): Promise<SessionFormValues['targets']> {
@@ -41,10 +41,7 @@ async function listGoalTargetValues(
     'WHERE clientId = ? ORDER BY sortIndex',
     [clientId],
   );
-  const resultsByGoalId = await listGoalResults(executor, clientId);
-  return goals
-    .filter(isGoalActive)
-    .map(goal => createGoalTargetValues(goal, resultsByGoalId.get(goal.id)));
+  return createNewTargets(goals, await listGoalResults(executor, clientId));
 }
 
 /** A new session starts with the client's active goals and their last session's length. */
@@ -60,8 +57,8 @@ async function loadFormSource(
     ? await findLastAttendedSession(executor, clientId)
     : null;
   const targets = clientId
-    ? await listGoalTargetValues(executor, clientId)
-    : [];
+    ? await loadNewTargets(executor, clientId)
+    : [BLANK_TARGET];
   return {
     defaultValues: {
       ...formatTimingValues({
@@ -71,7 +68,7 @@ async function loadFormSource(
       clientId: clientId ?? null,
       attendanceStatus: 'attended',
       makeUpForSessionId: makeUpForSessionId ?? null,
-      targets: targets.length > 0 ? targets : [BLANK_TARGET],
+      targets,
       notes: '',
     },
   };

@@ -5,7 +5,7 @@ import {useAppSelector} from '@hooks/useStore';
 import {sessionFormStrings as strings} from '@locales/sessionForm';
 import {ClientField, useClient, type Client} from '@modules/clients';
 import {selectGoalsByClientId} from '@modules/goals';
-import {findGoalByLabel} from '../../helpers/targetLinks';
+import {reassignTargets} from '../../helpers/sessionFormValues';
 import type {Session} from '../../types';
 import type {SessionFormMethods} from './types';
 
@@ -27,11 +27,12 @@ export function SessionClientField({
     if (clientId === field.value) {
       return;
     }
-    const goals = goalsByClientId.get(clientId) ?? [];
-    getValues('targets').forEach(({label}, index) =>
-      setValue(
-        `targets.${index}.goalId`,
-        findGoalByLabel(goals, label)?.id ?? null,
+    setValue(
+      'targets',
+      reassignTargets(
+        getValues('targets'),
+        goalsByClientId.get(field.value ?? '') ?? [],
+        goalsByClientId.get(clientId) ?? [],
       ),
     );
     setValue('makeUpForSessionId', null);

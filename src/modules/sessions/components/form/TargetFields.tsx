@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {useWatch} from 'react-hook-form';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {AppText} from '@components/AppText';
 import {FormTextField} from '@components/fields/FormTextField';
 import {IconButton} from '@components/IconButton';
@@ -10,7 +10,6 @@ import {clinicalTerms} from '@locales/clinicalTerms';
 import {sessionFormStrings as strings} from '@locales/sessionForm';
 import {sessionStrings} from '@locales/sessions';
 import {CUE_LEVELS, getGoalLabel, type Goal} from '@modules/goals';
-import {layoutStyles} from '@styles/layoutStyles';
 import {spacing} from '@styles/tokens';
 import {formatAccuracy, poolTrialCounts} from '../../helpers/accuracy';
 import {getLinkedLabel} from '../../helpers/targetLinks';
@@ -23,6 +22,7 @@ const CUE_OPTIONS = [
   ...CUE_LEVELS.map(value => ({value, label: clinicalTerms.cueLevels[value]})),
   {value: null, label: strings.noCueLevel},
 ];
+const MIN_COUNT_WIDTH = 72;
 const CHANGE_OPTIONS = {shouldDirty: true};
 
 interface TargetFieldsProps {
@@ -38,6 +38,7 @@ export function TargetFields({
   goals,
   onRemove,
 }: TargetFieldsProps): ReactNode {
+  const {fontScale} = useWindowDimensions();
   const path = `targets.${index}` as const;
   // The watched value is undefined for one render while the target is being removed.
   const target = useWatch({control, name: path}) ?? BLANK_TARGET;
@@ -74,7 +75,7 @@ export function TargetFields({
         keyboardType="number-pad"
         selectTextOnFocus
         onNext={onNext}
-        style={layoutStyles.fill}
+        style={[styles.count, {flexBasis: MIN_COUNT_WIDTH * fontScale}]}
       />
     );
   }
@@ -96,7 +97,7 @@ export function TargetFields({
           />
         }
       />
-      <Row gap="md" style={styles.counts}>
+      <Row gap="md" isWrapping style={styles.counts}>
         {renderCountField('correct', () => setFocus(`${path}.incorrect`))}
         {renderCountField('incorrect')}
         <AppText variant="title" isTabular style={styles.accuracy}>
@@ -133,7 +134,12 @@ export function TargetFields({
 const styles = StyleSheet.create({
   panel: {paddingBottom: spacing.sm},
   counts: {alignItems: 'flex-start'},
-  // Level with the text inside the count fields, below their labels.
-  accuracy: {minWidth: 68, marginTop: 39, textAlign: 'right'},
+  count: {flexGrow: 1},
+  accuracy: {
+    alignSelf: 'flex-end',
+    minWidth: 68,
+    marginBottom: spacing.md,
+    textAlign: 'right',
+  },
   options: {rowGap: 0, marginTop: -spacing.xs},
 });

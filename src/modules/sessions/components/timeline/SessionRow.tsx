@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {AppText} from '@components/AppText';
 import {Badge} from '@components/Badge';
 import {ListRow} from '@components/ListRow';
@@ -23,6 +23,7 @@ import type {SessionRecord} from '../../types';
 import {DayTile} from './DayTile';
 
 const MAX_VISIBLE_TARGET_COUNT = 3;
+const MIN_LABEL_WIDTH = 84;
 
 interface SessionRowProps {
   record: SessionRecord;
@@ -35,6 +36,7 @@ export function SessionRow({
   isMadeUp,
   onPress,
 }: SessionRowProps): ReactNode {
+  const {fontScale} = useWindowDimensions();
   const hasAttended = isAttended(session);
   const timeText = formatTimeOfDay(session.date);
   const title = hasAttended
@@ -71,7 +73,10 @@ export function SessionRow({
       onPress={onPress}>
       {triedTargets.slice(0, MAX_VISIBLE_TARGET_COUNT).map((target, index) => (
         <Row key={index} isWrapping style={styles.result}>
-          <AppText variant="bodySmall" numberOfLines={2} style={styles.label}>
+          <AppText
+            variant="bodySmall"
+            numberOfLines={2}
+            style={[styles.label, {flexBasis: MIN_LABEL_WIDTH * fontScale}]}>
             {target.label}
           </AppText>
           {target.cueLevel && (
@@ -113,7 +118,7 @@ export function SessionRow({
 
 const styles = StyleSheet.create({
   result: {justifyContent: 'flex-end', rowGap: 0, marginTop: spacing.xxs},
-  label: {flexGrow: 1, flexShrink: 1, flexBasis: '38%'},
+  label: {flexGrow: 1, flexShrink: 1},
   accuracy: {minWidth: 42, textAlign: 'right'},
   footnote: {marginTop: spacing.xs},
 });
