@@ -34,7 +34,7 @@ test('import from a file', async ({page}) => {
   await chooseTextFile(page, 'caseload.csv', CASELOAD);
   await expect(getVisibleText(page, 'Check the import')).toBeVisible();
   await captureScreen(page, 'import-preview');
-  await pressButton(page, 'Match columns');
+  await pressButton(page, /^Columns/);
   await captureScreen(page, 'import-columns');
   await pressButton(page, 'School, Site');
   await captureScreen(page, 'import-column-field');

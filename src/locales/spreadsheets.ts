@@ -92,9 +92,9 @@ export const importStrings = {
     `${formatCount(count, 'goal needs', 'goals need')} a domain`,
   chooseDomains: 'Choose',
   chooseDomain: 'Choose a domain',
-  unknownDomain: (text: string): string =>
-    `Your choice applies to every goal marked ${quote(text)}.`,
-  useDomainForAll: (count: number): string => `Use it for all ${count} goals`,
+  domainInFile: (text: string): string => `Domain (${quote(text)} in the file)`,
+  useDomainForAll: (count: number, domainText: string): string =>
+    `Use it for all ${count} goals ${domainText ? `marked ${quote(domainText)}` : 'that have none'}`,
 
   newClients: (count: number): string =>
     count === 1 ? 'New client' : 'New clients',
@@ -160,7 +160,7 @@ export const exportStrings = {
   kindLabel: 'What to export',
   kinds: {sessions: 'Sessions', trials: 'Trials', clients: 'Client list'},
   kindHints: {
-    sessions: 'One row per session, with attendance, minutes and notes.',
+    sessions: 'One row per session, with attendance and notes.',
     trials: 'One row per target, with its goal, counts and cue level.',
     clients: 'One row per client, active and discharged.',
   },

@@ -21,7 +21,7 @@ async function previewFile(content: string) {
 describe('import', () => {
   it('shows each problem with its row, then imports into the caseload', async () => {
     await previewFile('Name;DOB\nLund, Ada;4/17/19\nBen Ames;2/30/15');
-    expect(await screen.findByText('Row 3')).toBeOnTheScreen();
+    expect(await screen.findByText('Row 3 · Ben Ames')).toBeOnTheScreen();
 
     await pressButton('Import 2 clients');
 

@@ -59,6 +59,8 @@ export interface SheetLayout {
 export interface ImportProblem {
   rowNumber: number;
   message: string;
+  /** Undefined when the row gave no usable name. */
+  clientName?: string;
 }
 
 export interface ImportedGoal extends Pick<
@@ -68,8 +70,8 @@ export interface ImportedGoal extends Pick<
   domain: GoalDomain | null;
   /** The domain cell as written. */
   domainText: string;
-  /** Goals with the same key share one answer when the domain is asked. */
-  domainKey: string;
+  /** Unique within the sheet. */
+  key: string;
 }
 
 export type ImportedName = Pick<Client, 'firstName' | 'lastInitialOrName'>;

@@ -48,6 +48,7 @@ export function PreviewStep({
   const {includedClients, unresolvedGoals} = review;
   const [isEditingColumns, setIsEditingColumns] = useState(false);
   const [editedGoal, setEditedGoal] = useState<ImportedGoal>();
+  const hasNames = hasNameColumn(reading.layout.fields);
   const [firstUnresolvedGoal] = unresolvedGoals;
 
   const importAction = useAsyncAction(async () => {
@@ -67,7 +68,7 @@ export function PreviewStep({
 
   const header = (
     <>
-      {hasNameColumn(reading.layout.fields) ? (
+      {hasNames ? (
         <ImportSummaryPanel review={review} />
       ) : (
         <EmptyState
@@ -120,15 +121,22 @@ export function PreviewStep({
         />
       }
       footer={
-        <Button
-          label={
-            includedClients.length === 0
-              ? strings.nothingToImport
-              : strings.importClients(includedClients.length)
-          }
-          isDisabled={includedClients.length === 0 || importAction.isPending}
-          onPress={importAction.run}
-        />
+        hasNames ? (
+          <Button
+            label={
+              includedClients.length === 0
+                ? strings.nothingToImport
+                : strings.importClients(includedClients.length)
+            }
+            isDisabled={includedClients.length === 0 || importAction.isPending}
+            onPress={importAction.run}
+          />
+        ) : (
+          <Button
+            label={strings.matchColumns}
+            onPress={() => setIsEditingColumns(true)}
+          />
+        )
       }>
       <ImportPlanList
         review={review}
@@ -149,10 +157,10 @@ export function PreviewStep({
           unresolvedGoals={unresolvedGoals}
           onChoose={(goals, domain) => {
             review.chooseDomain(goals, domain);
-            const chosenKeys = new Set(goals.map(goal => goal.domainKey));
+            const chosenKeys = new Set(goals.map(goal => goal.key));
             setEditedGoal(
               editedGoal.domain === null
-                ? unresolvedGoals.find(goal => !chosenKeys.has(goal.domainKey))
+                ? unresolvedGoals.find(goal => !chosenKeys.has(goal.key))
                 : undefined,
             );
           }}

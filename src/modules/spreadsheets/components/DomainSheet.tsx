@@ -11,7 +11,7 @@ import type {ImportedGoal} from '../types';
 interface DomainSheetProps {
   goal: ImportedGoal;
   unresolvedGoals: ImportedGoal[];
-  /** `goals` is `[goal]`, or all of `unresolvedGoals`. */
+  /** `goals` is `[goal]`, or every unresolved goal with the same domain cell. */
   onChoose: (goals: ImportedGoal[], domain: GoalDomain) => void;
   onDismiss: () => void;
 }
@@ -24,6 +24,9 @@ export function DomainSheet({
 }: DomainSheetProps): ReactNode {
   const [isForAll, setIsForAll] = useState(false);
   const isUnresolved = goal.domain === null;
+  const similarGoals = unresolvedGoals.filter(
+    other => other.domainText === goal.domainText,
+  );
   return (
     <BottomSheet
       title={strings.chooseDomain}
@@ -34,22 +37,26 @@ export function DomainSheet({
       }
       onDismiss={onDismiss}>
       <AppText numberOfLines={6}>{goal.text}</AppText>
-      {isUnresolved && unresolvedGoals.length > 1 && (
+      {isUnresolved && similarGoals.length > 1 && (
         <SwitchRow
-          title={strings.useDomainForAll(unresolvedGoals.length)}
+          title={strings.useDomainForAll(similarGoals.length, goal.domainText)}
           isOn={isForAll}
           onChange={setIsForAll}
         />
       )}
       <ChoiceChips
-        label={strings.fields.domain}
-        hint={goal.domainText && strings.unknownDomain(goal.domainText)}
+        label={
+          goal.domainText
+            ? strings.domainInFile(goal.domainText)
+            : strings.fields.domain
+        }
         options={GOAL_DOMAINS}
         getOptionLabel={domain => clinicalTerms.domains[domain]}
         value={goal.domain}
-        onChange={domain =>
-          onChoose(isForAll ? unresolvedGoals : [goal], domain)
-        }
+        onChange={domain => {
+          onChoose(isForAll ? similarGoals : [goal], domain);
+          setIsForAll(false);
+        }}
       />
     </BottomSheet>
   );

@@ -45,7 +45,6 @@ export function ImportOptionsPanel({
             layout.fields.filter(Boolean).length,
             layout.fields.length,
           )}
-          accessibilityLabel={strings.matchColumns}
           leading={<IconTile icon="table-column" />}
           hasChevron
           onPress={onEditColumns}

@@ -41,7 +41,7 @@ export function useImportReview(parsedRows: ParsedRows): ImportReview {
         ...planned,
         goals: planned.goals.map(goal => ({
           ...goal,
-          domain: domainsByKey[goal.domainKey] ?? goal.domain,
+          domain: domainsByKey[goal.key] ?? goal.domain,
         })),
       })),
     }),
@@ -62,7 +62,7 @@ export function useImportReview(parsedRows: ParsedRows): ImportReview {
     chooseDomain: (goals, domain) =>
       setDomainsByKey(current => ({
         ...current,
-        ...Object.fromEntries(goals.map(goal => [goal.domainKey, domain])),
+        ...Object.fromEntries(goals.map(goal => [goal.key, domain])),
       })),
     shouldOverwrite,
     setShouldOverwrite,

@@ -1,6 +1,5 @@
 import {MAX_PARAGRAPH_LENGTH} from '@helpers/formSchemas';
 import {parseTypedNumber, roundQuotient} from '@helpers/numbers';
-import {normalizeSearchText} from '@helpers/text';
 import {importStrings} from '@locales/spreadsheets';
 import {DEFAULT_TARGET_PCT} from '@modules/goals';
 import type {ImportedGoal, SheetLayout, SheetRow} from '../types';
@@ -112,9 +111,7 @@ export function parseGoals(
       targetPct: parseTarget(targetText, text, context),
       domain: parseDomain(domainText),
       domainText,
-      domainKey: domainText
-        ? `text:${normalizeSearchText(domainText)}`
-        : `row:${row.rowNumber}:${index}`,
+      key: `${row.rowNumber}:${index}`,
     };
   });
 }

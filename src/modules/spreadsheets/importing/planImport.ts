@@ -1,7 +1,12 @@
 import {groupBy, sumBy} from '@helpers/collections';
 import {normalizeSearchText} from '@helpers/text';
 import {importStrings} from '@locales/spreadsheets';
-import {addDiagnosis, createClient, type Client} from '@modules/clients';
+import {
+  addDiagnosis,
+  createClient,
+  formatClientName,
+  type Client,
+} from '@modules/clients';
 import type {Goal} from '@modules/goals';
 import {
   DETAIL_FIELDS,
@@ -144,6 +149,9 @@ export function planImport(
     options.savedClients,
   );
   const results = matches.map(match => planClient(match, options));
+  const namesByRowNumber = new Map(
+    parsedRows.rows.map(row => [row.rowNumber, formatClientName(row)]),
+  );
   const clients = results.filter(result => result.isChanged);
   return {
     clients,
@@ -153,6 +161,11 @@ export function planImport(
       ...parsedRows.problems,
       ...problems,
       ...results.flatMap(result => result.problems),
-    ].sort((first, second) => first.rowNumber - second.rowNumber),
+    ]
+      .map(problem => ({
+        ...problem,
+        clientName: namesByRowNumber.get(problem.rowNumber),
+      }))
+      .sort((first, second) => first.rowNumber - second.rowNumber),
   };
 }
