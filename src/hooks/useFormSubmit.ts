@@ -1,5 +1,5 @@
 import type {FieldValues, UseFormHandleSubmit} from 'react-hook-form';
-import {useSnackbar} from '@components/feedback/FeedbackContext';
+import {useFeedback} from '@components/feedback/FeedbackContext';
 import {formStrings} from '@locales/forms';
 import {useAsyncAction} from './useAsyncAction';
 
@@ -15,10 +15,14 @@ export function useFormSubmit<
   handleSubmit: UseFormHandleSubmit<Values, Output>,
   save: (output: Output, ...saveArguments: Arguments) => Promise<void>,
 ): (...saveArguments: Arguments) => Promise<void> {
-  const showSnackbar = useSnackbar();
+  const {showSnackbar, hideSnackbar} = useFeedback();
   return useAsyncAction((...saveArguments: Arguments) =>
     handleSubmit(
-      output => save(output, ...saveArguments),
+      output => {
+        // The message about an earlier, invalid attempt is no longer true.
+        hideSnackbar();
+        return save(output, ...saveArguments);
+      },
       () => showSnackbar({message: formStrings.checkFields}),
     )(),
   ).run;

@@ -18,6 +18,7 @@ export interface SnackbarRequest {
 export interface Feedback {
   requestConfirmation(request: ConfirmationRequest): Promise<boolean>;
   showSnackbar(request: SnackbarRequest): void;
+  hideSnackbar(): void;
   /** The height of the bars at the bottom of the focused screen. */
   setSnackbarOffset(offset: number): void;
   /** Hides the screens from assistive technology until the result is called. */

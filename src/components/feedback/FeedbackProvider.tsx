@@ -45,15 +45,16 @@ export function FeedbackProvider({children}: PropsWithChildren): ReactNode {
         }
         setSnackbar(request);
       },
+      hideSnackbar,
       setSnackbarOffset,
       registerOverlay() {
         // The snackbar would cover the bottom of the overlay.
-        setSnackbar(null);
+        hideSnackbar();
         setOverlayCount(count => count + 1);
         return () => setOverlayCount(count => count - 1);
       },
     }),
-    [],
+    [hideSnackbar],
   );
 
   function answerConfirmation(isConfirmed: boolean): void {
