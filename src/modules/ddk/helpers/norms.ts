@@ -3,7 +3,7 @@ import {roundQuotient} from '@helpers/numbers';
 import type {DdkMeasurement, DdkTask} from '../types';
 import {calculateSyllableRate} from './rate';
 
-export interface DdkNorm {
+interface DdkNorm {
   /** True when the values are seconds for `getNormRepetitionCount`; otherwise they are syllables/s. */
   isTimeByCount: boolean;
   mean: number;
@@ -14,7 +14,7 @@ export interface DdkNorm {
   sourceCitation: string;
 }
 
-export interface DdkComparison {
+interface DdkComparison {
   /** In the unit of the norm. */
   value: number;
   position: 'slower' | 'within' | 'faster';

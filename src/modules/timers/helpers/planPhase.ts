@@ -4,7 +4,7 @@ import {MINUTE_MS} from './duration';
 const WARNING_FRACTION = 1 / 5;
 const MAX_WARNING_MINUTES = 5;
 
-export type PlanPhase = 'nearlyUp' | 'over';
+type PlanPhase = 'nearlyUp' | 'over';
 
 /**
  * `nearlyUp` covers the last fifth of `plannedMinutes`, from 1 to 5 minutes.
