@@ -8,8 +8,8 @@ interface Fiber {
   } | null;
 }
 
-/** The element's own fiber, its provider and its Text or TextInput. */
-const SEARCH_DEPTH = 4;
+/** Reaches from a DOM element up to the Text or TextInput that rendered it. */
+const SEARCH_DEPTH = 5;
 
 /** react-native-web drops the font-scaling props, so they are read from React's tree. */
 function getMaxFontScale(element: HTMLElement): number {

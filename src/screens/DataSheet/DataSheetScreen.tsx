@@ -22,14 +22,13 @@ import {
 import {
   DurationSheet,
   getElapsedMs,
+  MAX_CORRECTED_MS,
   setElapsedMs,
   StopwatchPill,
   toggleStopwatch,
 } from '@modules/timers';
 import type {StackScreenProps} from '@navigation/types';
 import {SheetFooter} from './SheetFooter';
-
-const MAX_CORRECTED_MS = 24 * 60 * 60 * 1000;
 
 export function DataSheetScreen({
   navigation,
