@@ -25,12 +25,26 @@ describe('Billing', () => {
     await pressButton('Billing');
 
     await typeText('Search codes', '92526');
-    await pressButton(/^92526, Swallowing or feeding treatment, Untimed/);
 
+    expect(
+      screen.getByRole('button', {
+        name: '92526, Swallowing or feeding treatment, Untimed',
+      }),
+    ).toBeOnTheScreen();
     expect(screen.getByText('Documentation tips')).toBeOnTheScreen();
     expect(screen.getByText(/Record each texture trialed/)).toBeOnTheScreen();
     expect(screen.getByText(/^Reviewed Jan 11, 2027/)).toBeOnTheScreen();
     expect(screen.getByText(/^CPT copyright/)).toBeOnTheScreen();
+  });
+
+  it('opens a code with its modifiers', async () => {
+    await openLibrary();
+    await pressButton('Billing');
+    await typeText('Search codes', '92526');
+
+    await pressButton(/^92526/);
+
+    expect(screen.getByRole('button', {name: /^GN, /})).toBeOnTheScreen();
   });
 
   it('explains the end of 92507 and lists its replacements', async () => {

@@ -4,6 +4,7 @@ export * from './components/BillingNotice';
 export * from './components/CodeListPanel';
 export * from './components/CodeRow';
 export * from './components/ReplacementBanner';
+export * from './components/TipsPanel';
 export * from './components/UnitsPanel';
 export {
   getListBadge,

@@ -14,6 +14,7 @@ import {
   getListBadge,
   ReplacementBanner,
   searchCodes,
+  TipsPanel,
   type BillingCategory,
   type BillingCode,
 } from '@modules/billing';
@@ -30,6 +31,7 @@ export function BillingScreen({route}: StackScreenProps<'Billing'>): ReactNode {
     () => searchCodes(query, category),
     [query, category],
   );
+  const onlyEntry = entries.length === 1 && entries[0];
   const replacedEntry = entries[0]?.replacementCodes && entries[0];
 
   useEffect(() => {
@@ -68,7 +70,12 @@ export function BillingScreen({route}: StackScreenProps<'Billing'>): ReactNode {
             )}
           </EmptyState>
         }
-        ListFooterComponent={BillingNotice}
+        ListFooterComponent={
+          <>
+            {onlyEntry && <TipsPanel entry={onlyEntry} />}
+            <BillingNotice />
+          </>
+        }
         ListFooterComponentStyle={styles.footer}
         renderItem={({item: entry, index}) => (
           <PanelSegment
@@ -84,5 +91,5 @@ export function BillingScreen({route}: StackScreenProps<'Billing'>): ReactNode {
 
 const styles = StyleSheet.create({
   header: {paddingBottom: spacing.md},
-  footer: {paddingVertical: spacing.lg},
+  footer: {gap: spacing.md, paddingVertical: spacing.md},
 });

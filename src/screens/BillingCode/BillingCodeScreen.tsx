@@ -1,8 +1,7 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {AppText} from '@components/AppText';
 import {Badge} from '@components/Badge';
-import {BulletItem} from '@components/BulletItem';
 import {IconButton} from '@components/IconButton';
 import {Panel} from '@components/Panel';
 import {Row} from '@components/Row';
@@ -17,10 +16,10 @@ import {
   getTimingBadge,
   getValidityBadge,
   ReplacementBanner,
+  TipsPanel,
   UnitsPanel,
 } from '@modules/billing';
 import type {StackScreenProps} from '@navigation/types';
-import {spacing} from '@styles/tokens';
 
 export function BillingCodeScreen({
   route,
@@ -55,18 +54,7 @@ export function BillingCodeScreen({
       </Panel>
       <ReplacementBanner entry={entry} />
       <UnitsPanel entry={entry} />
-      {entry.tips.length > 0 && (
-        <Panel
-          title={entry.system === 'icd10' ? strings.codingNotes : strings.tips}>
-          <View role="list" style={styles.tips}>
-            {entry.tips.map(tip => (
-              <BulletItem key={tip}>
-                <AppText>{tip}</AppText>
-              </BulletItem>
-            ))}
-          </View>
-        </Panel>
-      )}
+      <TipsPanel entry={entry} />
       <CodeListPanel
         title={strings.replacedBy}
         codes={entry.replacementCodes}
@@ -77,7 +65,3 @@ export function BillingCodeScreen({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  tips: {gap: spacing.sm},
-});
