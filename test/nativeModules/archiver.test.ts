@@ -52,17 +52,15 @@ it('removes an existing archive, which Android would add to', async () => {
 });
 
 it('lists the uncompressed size of each entry', async () => {
-  jest
-    .mocked(listContents)
-    .mockResolvedValue([
-      {
-        path: 'a',
-        size: 900,
-        compressedSize: 40,
-        isDirectory: false,
-        isEncrypted: true,
-      },
-    ]);
+  jest.mocked(listContents).mockResolvedValue([
+    {
+      path: 'a',
+      size: 900,
+      compressedSize: 40,
+      isDirectory: false,
+      isEncrypted: true,
+    },
+  ]);
 
   expect(await archiver.listEntries(archivePath)).toEqual([
     {path: 'a', uncompressedByteCount: 900, isDirectory: false},
