@@ -82,6 +82,18 @@ test('group summary and correction', async ({page}) => {
   await captureScreen(page, 'session-edit-delete');
 });
 
+test('saved SOAP note', async ({page}) => {
+  await openApp(page);
+  await openClientTab(page, 'Maya Reyes', 'Sessions');
+  await openSession(page, 'Jan 7, 2027');
+  await pressButton(page, 'Make SOAP note');
+  await pressButton(page, 'Generate note');
+  await expect(getVisibleText(page, /^Saved/)).toBeVisible();
+  await pressButton(page, 'Back');
+  await getButton(page, 'Copy SOAP note').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'summary-soap');
+});
+
 test('long name', async ({page}) => {
   await openApp(page);
   await openClientTab(page, 'Maximiliana', 'Sessions');

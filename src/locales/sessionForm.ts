@@ -24,9 +24,10 @@ export const sessionFormStrings = {
   goal: 'Goal',
   cueLevel: 'Cue level',
   noCueLevel: 'No cue level',
-  saved: 'Session saved',
-  savedWithoutBillingMinutes:
-    'Session saved. Its billing minutes no longer fit its length, so enter them again.',
+  saved: 'Session saved.',
+  billingMinutesCleared:
+    'Its billing minutes no longer fit, so enter them again.',
+  soapOutdated: 'Its SOAP note still has the earlier figures.',
   delete: 'Delete session',
   deleted: 'Session deleted',
   reassigned: (firstName: string): string =>

@@ -195,6 +195,17 @@ it('says when a shorter length clears the billing minutes', async () => {
   expect(screen.getByText(/billing minutes no longer fit/)).toBeOnTheScreen();
 });
 
+it('says when a correction leaves the SOAP note outdated', async () => {
+  await openEditForm({soapText: 'O: 80%.'});
+
+  await typeText('Correct, Initial /r/', '9');
+  await pressButton('Save');
+
+  expect(
+    screen.getByText(/SOAP note still has the earlier figures/),
+  ).toBeOnTheScreen();
+});
+
 it('returns to the timeline after a delete', async () => {
   await openEditForm();
 

@@ -118,6 +118,6 @@ export function TrendLabels({
 
 const styles = StyleSheet.create({
   label: {position: 'absolute'},
-  valueTick: {position: 'absolute', left: -spacing.md, textAlign: 'right'},
+  valueTick: {position: 'absolute', left: -spacing.xl, textAlign: 'right'},
   dateTick: {position: 'absolute', width: DATE_LABEL_WIDTH},
 });

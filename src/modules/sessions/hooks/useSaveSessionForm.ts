@@ -6,7 +6,11 @@ import {
 import {toWholeMinutes} from '@helpers/dateFormats';
 import {useAppDispatch} from '@hooks/useStore';
 import {sessionFormStrings as strings} from '@locales/sessionForm';
-import {countTrials, poolTrialCounts} from '../helpers/accuracy';
+import {
+  countTrials,
+  describeResult,
+  poolTrialCounts,
+} from '../helpers/accuracy';
 import {
   countBillingMinutes,
   isReassignment,
@@ -14,7 +18,12 @@ import {
 import {isAttended} from '../helpers/attendance';
 import type {SessionFormOutput} from '../helpers/sessionFormSchema';
 import {correctSession, logPastSession} from '../thunks';
-import {LONG_SESSION_SEC, type Session, type SessionRecord} from '../types';
+import {
+  LONG_SESSION_SEC,
+  type Session,
+  type SessionRecord,
+  type TargetValues,
+} from '../types';
 
 function listConfirmations(
   {fields}: SessionFormOutput,
@@ -42,6 +51,35 @@ function listConfirmations(
   return requests;
 }
 
+/** The figures that a SOAP note quotes, in a comparable form. */
+function serializeFigures(
+  {date, durationSec}: Session,
+  targets: TargetValues[],
+): string {
+  return JSON.stringify([date, durationSec, targets.map(describeResult)]);
+}
+
+function getCorrectionMessage(
+  previous: SessionRecord,
+  session: Session,
+  targets: TargetValues[],
+): string {
+  const hasLostBillingMinutes =
+    isAttended(session) &&
+    countBillingMinutes(session) < countBillingMinutes(previous.session);
+  const isSoapOutdated =
+    session.soapText !== null &&
+    serializeFigures(session, targets) !==
+      serializeFigures(previous.session, previous.targets);
+  return [
+    strings.saved,
+    hasLostBillingMinutes && strings.billingMinutesCleared,
+    isSoapOutdated && strings.soapOutdated,
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
 /** The returned function resolves with null when the clinician declines a confirmation. */
 export function useSaveSessionForm(
   record: SessionRecord | undefined,
@@ -61,13 +99,9 @@ export function useSaveSessionForm(
         ? correctSession(record.session.id, output.fields, output.targets)
         : logPastSession(output.fields, output.targets),
     );
-    const hasLostBillingMinutes =
-      record &&
-      isAttended(session) &&
-      countBillingMinutes(session) < countBillingMinutes(record.session);
     showSnackbar({
-      message: hasLostBillingMinutes
-        ? strings.savedWithoutBillingMinutes
+      message: record
+        ? getCorrectionMessage(record, session, output.targets)
         : strings.saved,
     });
     return session;
