@@ -16,9 +16,12 @@ async function openTool(page: Page, name: string) {
   await pressButton(page, name);
 }
 
-async function openClientTab(page: Page, name: RegExp, tabName: string) {
+async function openClientTab(page: Page, firstName: string, tabName: string) {
   await openTab(page, 'Caseload');
-  await pressButton(page, name);
+  await page
+    .getByLabel('Search name or diagnosis', {exact: true})
+    .fill(firstName);
+  await pressButton(page, new RegExp(`^${firstName}`));
   await openTab(page, tabName);
 }
 
@@ -81,7 +84,7 @@ test('interrupted recording without speech recognition', async ({page}) => {
 
 test('fluency samples', async ({page}) => {
   await openApp(page);
-  await openClientTab(page, /^Noah/, 'Fluency');
+  await openClientTab(page, 'Noah', 'Fluency');
   await expect(getButton(page, 'Compare')).toBeVisible();
   await captureScreen(page, 'client-fluency');
 
@@ -107,7 +110,7 @@ test('fluency samples', async ({page}) => {
 
 test('empty tabs and an unfinished sample', async ({page}) => {
   await openApp(page);
-  await openClientTab(page, /^Eli/, 'MLU');
+  await openClientTab(page, 'Eli', 'MLU');
   await expect(getButton(page, 'New MLU sample')).toBeVisible();
   await captureScreen(page, 'client-mlu-empty');
 
@@ -143,7 +146,7 @@ test('MLU calculator', async ({page}) => {
 
 test('MLU samples', async ({page}) => {
   await openApp(page);
-  await openClientTab(page, /^Amara/, 'MLU');
+  await openClientTab(page, 'Amara', 'MLU');
   await expect(getButton(page, /^Dec 31, 2026/)).toBeVisible();
   await captureScreen(page, 'client-mlu');
   await pressButton(page, /^Dec 31, 2026/);
@@ -151,16 +154,17 @@ test('MLU samples', async ({page}) => {
   await captureScreen(page, 'mlu-sample');
 });
 
-test('progress charts', async ({page}) => {
+test('%SLD chart', async ({page}) => {
   await openApp(page);
-  await openClientTab(page, /^Noah/, 'Progress');
+  await openClientTab(page, 'Noah', 'Progress');
   await page.getByRole('img', {name: /^%SLD over samples/}).click();
   await getButton(page, 'Take one, MLU').scrollIntoViewIfNeeded();
   await captureScreen(page, 'progress-fluency');
-  await pressButton(page, 'Back');
+});
 
-  await pressButton(page, /^Amara/);
-  await openTab(page, 'Progress');
+test('MLU chart', async ({page}) => {
+  await openApp(page);
+  await openClientTab(page, 'Amara', 'Progress');
   await getVisibleText(page, /^Mean ± 1 SD/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'progress-mlu');
 });

@@ -10,7 +10,7 @@ export const fluencyStrings = {
     wholeWordRepetition: {
       name: 'Whole-word repetition',
       shortName: 'Whole-word',
-      example: 'I-I-I (1 syllable)',
+      example: 'I-I-I (1\u00a0syllable)',
     },
     prolongation: {
       name: 'Prolongation',

@@ -1,5 +1,5 @@
 import {useMemo, type ReactNode} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {AppText} from '@components/AppText';
 import {Button} from '@components/Button';
 import {TextField} from '@components/fields/TextField';
@@ -7,6 +7,7 @@ import {Panel} from '@components/Panel';
 import {Row} from '@components/Row';
 import {fluencyStrings as strings} from '@locales/fluency';
 import {useStoreValue} from '@modules/samples';
+import {layoutStyles} from '@styles/layoutStyles';
 import {fontFamilies, spacing} from '@styles/tokens';
 import {estimateWordCount} from '../helpers/estimateWordCount';
 import {selectDraftMetrics} from '../helpers/fluencyDraft';
@@ -14,12 +15,15 @@ import {wordCountSchema} from '../helpers/metrics';
 import type {FluencyCounter} from '../hooks/useFluencyCounter';
 import {DraftRateFigure} from './DraftRateFigure';
 
+const FIELD_WIDTH = 140;
+
 /** The editable word count, and the two rates that follow from it. */
 export function DraftFiguresPanel({
   counter: {draftStore, transcription},
 }: {
   counter: FluencyCounter;
 }): ReactNode {
+  const {fontScale} = useWindowDimensions();
   const text = useStoreValue(draftStore, draft => draft.wordCountText);
   const transcript = useStoreValue(draftStore, draft => draft.transcript);
   const isEstimated = useStoreValue(
@@ -49,7 +53,7 @@ export function DraftFiguresPanel({
 
   return (
     <Panel style={styles.panel}>
-      <Row gap="md" isWrapping isSpaceBetween>
+      <Row gap="lg" isWrapping>
         <TextField
           label={strings.wordCount}
           isLabelHidden
@@ -61,19 +65,21 @@ export function DraftFiguresPanel({
           maxLength={8}
           value={text}
           onChangeText={changeWordCount}
-          style={styles.field}
+          style={[styles.field, {flexBasis: FIELD_WIDTH * fontScale}]}
           inputStyle={styles.input}
         />
-        <DraftRateFigure
-          draftStore={draftStore}
-          metric="pctSLD"
-          caption={strings.pctSld}
-        />
-        <DraftRateFigure
-          draftStore={draftStore}
-          metric="per100"
-          caption={strings.per100}
-        />
+        <Row gap="xl" isWrapping style={layoutStyles.shrink}>
+          <DraftRateFigure
+            draftStore={draftStore}
+            metric="pctSLD"
+            caption={strings.pctSld}
+          />
+          <DraftRateFigure
+            draftStore={draftStore}
+            metric="per100"
+            caption={strings.per100}
+          />
+        </Row>
       </Row>
       {warning ? (
         <AppText role="alert" variant="bodySmall" color="error">
@@ -108,6 +114,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     paddingLeft: spacing.md,
   },
-  field: {flexBasis: 140, flexGrow: 0.3},
+  field: {flexGrow: 1, flexShrink: 1},
   input: {paddingRight: 0, fontFamily: fontFamilies.bold, fontSize: 22},
 });
