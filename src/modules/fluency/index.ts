@@ -23,6 +23,6 @@ export * from './helpers/sampleComparison';
 export * from './helpers/sampleForm';
 export {useFluencyCounter} from './hooks/useFluencyCounter';
 export * from './hooks/useFluencySamples';
-export {fluencySampleTable, listFluencySamples} from './repository';
+export {fluencySampleTable} from './repository';
 export * from './thunks';
 export * from './types';

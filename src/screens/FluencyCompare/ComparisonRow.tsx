@@ -6,6 +6,9 @@ import {fluencyStrings} from '@locales/fluency';
 import type {FluencySample, SamplePair} from '@modules/fluency';
 import {spacing} from '@styles/tokens';
 
+/** Three columns leave no room for a long word at a larger scale. */
+const MAX_FONT_SCALE = 1.4;
+
 interface ComparisonRowProps {
   label: string;
   pair: SamplePair;
@@ -33,10 +36,15 @@ export function ComparisonRow({
         laterValue,
       )}>
       <Row style={styles.row}>
-        <AppText variant={variant} isTabular style={styles.value}>
+        <AppText
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          variant={variant}
+          isTabular
+          style={styles.value}>
           {earlierValue}
         </AppText>
         <AppText
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           variant="bodySmall"
           color="onSurfaceVariant"
           isCentered
@@ -44,6 +52,7 @@ export function ComparisonRow({
           {label}
         </AppText>
         <AppText
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           variant={variant}
           color={isHeadline ? 'primary' : 'onSurface'}
           isTabular

@@ -54,7 +54,8 @@ export function FluencySampleDetail({
       footer={
         <Row>
           <Button
-            label={strings.sample.copySummary}
+            label={commonStrings.copy}
+            accessibilityLabel={strings.sample.copySummary}
             variant="tonal"
             onPress={() => copyText(formatFluencySummary(sample))}
             style={layoutStyles.fill}

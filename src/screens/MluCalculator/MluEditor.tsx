@@ -1,7 +1,9 @@
 import type {ReactNode} from 'react';
 import {Screen} from '@components/screen/Screen';
+import {toCalendarDate} from '@helpers/calendarDate';
 import {formatFullDate} from '@helpers/dateFormats';
 import {joinDetails} from '@helpers/text';
+import {useToday} from '@hooks/useToday';
 import {mluStrings} from '@locales/mlu';
 import {
   MLU_DRAFT_KIND,
@@ -34,6 +36,7 @@ export function MluEditor({
   onClose,
 }: MluEditorProps): ReactNode {
   const draftStore = useDraftStore(MLU_DRAFT_KIND, draft);
+  const today = useToday();
   const date = useStoreValue(draftStore, state => state.date);
   const hasUnsavedEdits = useStoreValue(
     draftStore,
@@ -43,9 +46,10 @@ export function MluEditor({
   return (
     <Screen
       layout="fixed"
-      title={mluStrings.title}
+      title={draft.isEdit ? mluStrings.menu.title : mluStrings.title}
       subtitle={joinDetails([
-        formatFullDate(date),
+        (draft.isEdit || toCalendarDate(date) !== today) &&
+          formatFullDate(date),
         hasUnsavedEdits && mluStrings.notSaved,
       ])}
       actions={

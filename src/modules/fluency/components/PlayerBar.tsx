@@ -21,7 +21,7 @@ interface PlayerBarProps {
   durationMs?: number;
   /** Tells two players on one screen apart for a screen reader. */
   labelSuffix?: string;
-  /** Takes the place of the rewind button. */
+  /** Replaces the rewind button. */
   action?: ReactNode;
 }
 

@@ -12,7 +12,7 @@ import {DraftBanner} from './DraftBanner';
 interface SampleListProps<Sample> {
   /** Oldest first; the list shows the newest first. */
   samples: readonly Sample[];
-  /** The client's unfinished sample, which takes the place of the add button. */
+  /** The client's unfinished sample, which replaces the add button. */
   draft: SampleDraft | undefined;
   icon: IconName;
   strings: Record<'add' | 'emptyTitle' | 'emptyMessage', string>;
