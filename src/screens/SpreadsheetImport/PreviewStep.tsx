@@ -4,6 +4,7 @@ import {Banner} from '@components/Banner';
 import {Button} from '@components/Button';
 import {useSnackbar} from '@components/feedback/FeedbackContext';
 import {ChoiceChips} from '@components/fields/ChoiceChips';
+import {IconButton} from '@components/IconButton';
 import {Screen} from '@components/screen/Screen';
 import {EmptyState} from '@components/states/EmptyState';
 import {sumBy} from '@helpers/collections';
@@ -113,10 +114,9 @@ export function PreviewStep({
       subtitle={name}
       layout="fixed"
       actions={
-        <Button
+        <IconButton
+          icon="restart"
           label={strings.startOver}
-          variant="text"
-          isCompact
           onPress={onStartOver}
         />
       }

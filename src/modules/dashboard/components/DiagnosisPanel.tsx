@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {AppText} from '@components/AppText';
 import {Panel} from '@components/Panel';
 import {Row} from '@components/Row';
@@ -14,11 +14,14 @@ import {useChartMarks} from '../hooks/useChartMarks';
 import {selectDiagnosisShares} from '../selectors';
 
 const DONUT_SIZE = 128;
+/** At the default text size. With less room, the legend wraps below the donut. */
+const MIN_LEGEND_WIDTH = 160;
 /** The total must fit inside the ring. */
 const MAX_FONT_SCALE = 1.2;
 
 export function DiagnosisPanel(): ReactNode {
   const {colors} = useAppTheme();
+  const {fontScale} = useWindowDimensions();
   const marks = useChartMarks();
   const shares = useAppSelector(selectDiagnosisShares);
   const totalCount = sumBy(shares, share => share.clientCount);
@@ -49,7 +52,8 @@ export function DiagnosisPanel(): ReactNode {
             {strings.clientUnit(totalCount)}
           </AppText>
         </View>
-        <View style={styles.legend}>
+        <View
+          style={[styles.legend, {flexBasis: MIN_LEGEND_WIDTH * fontScale}]}>
           {shares.map(({label, clientCount}, index) => (
             <Row
               key={index}
@@ -84,6 +88,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  legend: {flexGrow: 1, flexShrink: 1, flexBasis: 160, gap: 6},
+  legend: {flexGrow: 1, flexShrink: 1, gap: 6},
   swatch: {width: 10, height: 10, borderRadius: spacing.xs},
 });

@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {AppText} from '@components/AppText';
 import {Meter} from '@components/Meter';
 import {Panel} from '@components/Panel';
@@ -13,6 +13,10 @@ import {averageAccuracyByDomain} from '../helpers/averageAccuracyByDomain';
 import {selectActiveGoals} from '../selectors';
 import type {ResultsByGoalId} from '../types';
 
+/** At the default text size. Equal widths align the bars. */
+const DOMAIN_WIDTH = 94;
+const VALUE_WIDTH = 42;
+
 interface DomainAccuracyPanelProps {
   resultsByGoalId: ResultsByGoalId;
 }
@@ -20,6 +24,7 @@ interface DomainAccuracyPanelProps {
 export function DomainAccuracyPanel({
   resultsByGoalId,
 }: DomainAccuracyPanelProps): ReactNode {
+  const {fontScale} = useWindowDimensions();
   const goals = useAppSelector(selectActiveGoals);
   const accuracies = averageAccuracyByDomain(goals, resultsByGoalId);
   return (
@@ -39,11 +44,16 @@ export function DomainAccuracyPanel({
             accuracyPct,
             goalCount,
           )}>
-          <AppText variant="bodySmall" style={styles.domain}>
+          <AppText
+            variant="bodySmall"
+            style={[layoutStyles.shrink, {width: DOMAIN_WIDTH * fontScale}]}>
             {clinicalTerms.domains[domain]}
           </AppText>
-          <Meter valuePct={accuracyPct} style={layoutStyles.fill} />
-          <AppText variant="label" isTabular style={styles.value}>
+          <Meter valuePct={accuracyPct} style={styles.meter} />
+          <AppText
+            variant="label"
+            isTabular
+            style={[styles.value, {minWidth: VALUE_WIDTH * fontScale}]}>
             {formatPct(accuracyPct)}
           </AppText>
         </Row>
@@ -53,6 +63,6 @@ export function DomainAccuracyPanel({
 }
 
 const styles = StyleSheet.create({
-  domain: {minWidth: 94},
-  value: {minWidth: 42, textAlign: 'right'},
+  meter: {flex: 1, minWidth: VALUE_WIDTH},
+  value: {textAlign: 'right'},
 });

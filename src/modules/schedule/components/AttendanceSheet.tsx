@@ -12,6 +12,7 @@ import {ClientAvatar, formatClientName, type Client} from '@modules/clients';
 import {MissedSessionSheet, useLogMissedSession} from '@modules/sessions';
 import {formatEntryTitle} from '../helpers/entryLabels';
 import {formatStartTime} from '../helpers/entryTimes';
+import {useIsNarrow} from '../hooks/useIsNarrow';
 import type {AgendaItem, Visit} from '../types';
 
 interface AttendanceSheetProps {
@@ -26,6 +27,7 @@ export function AttendanceSheet({
   onOpenVisit,
   onDismiss,
 }: AttendanceSheetProps): ReactNode {
+  const isNarrow = useIsNarrow();
   const logMissedSession = useLogMissedSession();
   const [missingClients, setMissingClients] = useState(
     members.length === 1 ? pendingClients : [],
@@ -66,8 +68,7 @@ export function AttendanceSheet({
           const name = formatClientName(client);
           const rowProps = {
             title: name,
-            numberOfLines: 2,
-            leading: <ClientAvatar client={client} size={36} />,
+            leading: !isNarrow && <ClientAvatar client={client} size={36} />,
           };
           return visit ? (
             <ListRow

@@ -1,32 +1,33 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {AppText} from '@components/AppText';
 import {ListRow, type ListRowProps} from '@components/ListRow';
 import {joinDetails} from '@helpers/text';
 import {commonStrings} from '@locales/common';
 import {formatStartTime} from '../helpers/entryTimes';
+import {useIsNarrow} from '../hooks/useIsNarrow';
 import type {ScheduleEntry} from '../types';
-
-/** In points at the default text size. A narrower window has no room for a time column. */
-const MIN_COLUMN_LAYOUT_WIDTH = 340;
 
 interface EntryRowProps extends Omit<ListRowProps, 'leading'> {
   entry: ScheduleEntry;
 }
 
+/** A narrow layout has no room for the time column, so the time goes below the title. */
 export function EntryRow({
   entry,
   subtitle,
   ...rowProps
 }: EntryRowProps): ReactNode {
-  const {width, fontScale} = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const time = formatStartTime(entry);
   const duration = commonStrings.minutes(entry.durationMinutes);
-  if (width / fontScale < MIN_COLUMN_LAYOUT_WIDTH) {
+  if (isNarrow) {
     return (
       <ListRow
         {...rowProps}
-        subtitle={joinDetails([time, duration, subtitle])}
+        subtitle={[joinDetails([time, duration]), subtitle]
+          .filter(Boolean)
+          .join('\n')}
       />
     );
   }

@@ -6,6 +6,7 @@ import {scheduleStrings as strings} from '@locales/schedule';
 import {createThemedStyles} from '@styles/theme';
 import {radius, sizes, spacing} from '@styles/tokens';
 import {getShortWeekdayName, getWeekdayName} from '../helpers/entryLabels';
+import {useIsNarrow} from '../hooks/useIsNarrow';
 import {WEEKDAY_INDEXES, type ScheduleEntry} from '../types';
 
 /** Seven labels must fit on one line. */
@@ -24,6 +25,7 @@ export function WeekdayStrip({
   onSelect,
 }: WeekdayStripProps): ReactNode {
   const styles = useStyles();
+  const letterCount = useIsNarrow() ? 2 : 3;
   return (
     <View role="radiogroup" aria-label={strings.days} style={styles.strip}>
       {WEEKDAY_INDEXES.map(weekdayIndex => {
@@ -44,7 +46,7 @@ export function WeekdayStrip({
               variant="label"
               color={isSelected ? 'onPrimary' : countColor}
               maxFontSizeMultiplier={MAX_FONT_SCALE}>
-              {getShortWeekdayName(weekdayIndex)}
+              {getShortWeekdayName(weekdayIndex, letterCount)}
             </AppText>
             <AppText
               variant="caption"

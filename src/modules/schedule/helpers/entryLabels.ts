@@ -6,8 +6,11 @@ export function getWeekdayName(weekdayIndex: number): string {
 }
 
 /** "Mon" */
-export function getShortWeekdayName(weekdayIndex: number): string {
-  return getWeekdayName(weekdayIndex).slice(0, 3);
+export function getShortWeekdayName(
+  weekdayIndex: number,
+  letterCount = 3,
+): string {
+  return getWeekdayName(weekdayIndex).slice(0, letterCount);
 }
 
 /** An individual's full name, or a group's first names. */

@@ -35,12 +35,10 @@ async function formatTable<Batch, Row>(
   for (const batch of batches) {
     const rows = await listRows(batch);
     chunks.push(
-      formatLines(
-        rows.map(row => columns.map(([, getValue]) => getValue(row))),
-      ),
+      formatLines(rows.map(row => columns.map(({getValue}) => getValue(row)))),
     );
   }
-  const headerLine = formatLines([columns.map(([header]) => header)]);
+  const headerLine = formatLines([columns.map(({header}) => header)]);
   return chunks.some(Boolean)
     ? [BYTE_ORDER_MARK, headerLine, ...chunks].join('')
     : null;

@@ -15,20 +15,24 @@ import {
 } from '@modules/sessions';
 
 export type CellValue = string | number | null | undefined;
-export type Column<Row> = [header: string, getValue: (row: Row) => CellValue];
+
+export interface Column<Row> {
+  header: string;
+  getValue: (row: Row) => CellValue;
+}
 
 interface ClientRow {
   /** Undefined for an unassigned session. */
   client: Client | undefined;
 }
 
-export interface SessionRow extends ClientRow {
+interface SessionRow extends ClientRow {
   session: Session;
   /** Undefined for a session without trials, whose cells stay empty. */
   counts: TrialCounts | undefined;
 }
 
-export interface TrialRow extends SessionRow {
+interface TrialRow extends SessionRow {
   target: TrialTarget;
   goal: Goal | undefined;
 }
@@ -41,75 +45,97 @@ function formatFlag(isSet: boolean): string {
   return isSet ? exportStrings.yes : exportStrings.no;
 }
 
+function defineColumn<Row>(
+  header: string,
+  getValue: (row: Row) => CellValue,
+): Column<Row> {
+  return {header, getValue};
+}
+
 const IDENTITY_COLUMNS: Column<ClientRow>[] = [
-  [fields.firstName, ({client}) => client?.firstName],
-  [fields.lastName, ({client}) => client?.lastInitialOrName],
-  [fields.dob, ({client}) => client?.dob],
+  defineColumn(fields.firstName, ({client}) => client?.firstName),
+  defineColumn(fields.lastName, ({client}) => client?.lastInitialOrName),
+  defineColumn(fields.dob, ({client}) => client?.dob),
 ];
 
 const DATE_COLUMNS: Column<SessionRow>[] = [
-  [headers.date, ({session}) => toCalendarDate(session.date)],
-  [headers.time, ({session}) => format(session.date, 'HH:mm')],
+  defineColumn(headers.date, ({session}) => toCalendarDate(session.date)),
+  defineColumn(headers.time, ({session}) => format(session.date, 'HH:mm')),
 ];
 
 const COUNT_COLUMNS: Column<SessionRow>[] = [
-  [headers.correct, ({counts}) => counts?.correct],
-  [headers.incorrect, ({counts}) => counts?.incorrect],
-  [headers.accuracy, ({counts}) => counts && calculateAccuracyPct(counts)],
+  defineColumn(headers.correct, ({counts}) => counts?.correct),
+  defineColumn(headers.incorrect, ({counts}) => counts?.incorrect),
+  defineColumn(
+    headers.accuracy,
+    ({counts}) => counts && calculateAccuracyPct(counts),
+  ),
 ];
 
 export const CLIENT_COLUMNS: Column<{client: Client}>[] = [
   ...IDENTITY_COLUMNS,
-  [fields.diagnosis, ({client}) => client.diagnoses.join('; ')],
-  [fields.siteName, ({client}) => client.siteName],
-  [fields.planReviewDate, ({client}) => client.planReviewDate],
-  [fields.reevaluationDate, ({client}) => client.reevaluationDate],
-  [
+  defineColumn(fields.diagnosis, ({client}) => client.diagnoses.join('; ')),
+  defineColumn(fields.siteName, ({client}) => client.siteName),
+  defineColumn(fields.planReviewDate, ({client}) => client.planReviewDate),
+  defineColumn(fields.reevaluationDate, ({client}) => client.reevaluationDate),
+  defineColumn(
     clientStrings.fields.setting,
     ({client}) => client.setting && clinicalTerms.settings[client.setting],
-  ],
-  [
+  ),
+  defineColumn(
     clientStrings.fields.status,
     ({client}) => clientStrings.statuses[client.status],
-  ],
-  [clientStrings.fields.serviceMinutes, ({client}) => client.serviceMinutes],
-  [
+  ),
+  defineColumn(
+    clientStrings.fields.serviceMinutes,
+    ({client}) => client.serviceMinutes,
+  ),
+  defineColumn(
     clientStrings.fields.servicePeriod,
     ({client}) =>
       client.serviceMinutes &&
       clientStrings.servicePeriods[client.servicePeriod],
-  ],
-  [clientStrings.fields.precautions, ({client}) => client.precautions],
-  [commonStrings.notes, ({client}) => client.notes],
+  ),
+  defineColumn(
+    clientStrings.fields.precautions,
+    ({client}) => client.precautions,
+  ),
+  defineColumn(commonStrings.notes, ({client}) => client.notes),
 ];
 
 export const SESSION_COLUMNS: Column<SessionRow>[] = [
   ...IDENTITY_COLUMNS,
   ...DATE_COLUMNS,
-  [
+  defineColumn(
     headers.attendance,
     ({session}) => clinicalTerms.attendanceStatuses[session.attendanceStatus],
-  ],
-  [headers.minutes, ({session}) => toWholeMinutes(session.durationSec)],
-  [headers.isGroup, ({session}) => formatFlag(session.groupSessionId !== null)],
-  [
-    headers.isMakeUp,
-    ({session}) => formatFlag(session.makeUpForSessionId !== null),
-  ],
+  ),
+  defineColumn(headers.minutes, ({session}) =>
+    toWholeMinutes(session.durationSec),
+  ),
+  defineColumn(headers.isGroup, ({session}) =>
+    formatFlag(session.groupSessionId !== null),
+  ),
+  defineColumn(headers.isMakeUp, ({session}) =>
+    formatFlag(session.makeUpForSessionId !== null),
+  ),
   ...COUNT_COLUMNS,
-  [commonStrings.notes, ({session}) => session.notes],
-  [headers.soapNote, ({session}) => session.soapText],
+  defineColumn(commonStrings.notes, ({session}) => session.notes),
+  defineColumn(headers.soapNote, ({session}) => session.soapText),
 ];
 
 export const TRIAL_COLUMNS: Column<TrialRow>[] = [
   ...IDENTITY_COLUMNS,
   ...DATE_COLUMNS,
-  [headers.targetLabel, ({target}) => target.label],
+  defineColumn(headers.targetLabel, ({target}) => target.label),
   ...COUNT_COLUMNS,
-  [
+  defineColumn(
     headers.cueLevel,
     ({target}) => target.cueLevel && clinicalTerms.cueLevels[target.cueLevel],
-  ],
-  [fields.domain, ({goal}) => goal && clinicalTerms.domains[goal.domain]],
-  [fields.goalText, ({goal}) => goal?.text],
+  ),
+  defineColumn(
+    fields.domain,
+    ({goal}) => goal && clinicalTerms.domains[goal.domain],
+  ),
+  defineColumn(fields.goalText, ({goal}) => goal?.text),
 ];
