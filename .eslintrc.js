@@ -45,6 +45,11 @@ const restrictImports = (files, patterns) => ({
         patterns: [developmentCode, moduleInternals, ...patterns],
         paths: [
           {
+            name: 'date-fns',
+            message:
+              "Import from 'date-fns/<function>': Metro bundles the whole index.",
+          },
+          {
             name: '@dr.pogodin/react-native-fs',
             importNames: ['downloadFile', 'uploadFiles'],
             message: NETWORK_MESSAGE,

@@ -1,4 +1,6 @@
-import {addDays, subDays, subMonths} from 'date-fns';
+import {addDays} from 'date-fns/addDays';
+import {subDays} from 'date-fns/subDays';
+import {subMonths} from 'date-fns/subMonths';
 import {toCalendarDate} from '@helpers/calendarDate';
 import {clinicalTerms} from '@locales/clinicalTerms';
 import {createClient, type Client} from '@modules/clients';

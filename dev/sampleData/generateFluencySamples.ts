@@ -1,4 +1,4 @@
-import {subDays} from 'date-fns';
+import {subDays} from 'date-fns/subDays';
 import type {Client} from '@modules/clients';
 import {calculateFluencyMetrics, type FluencySample} from '@modules/fluency';
 

@@ -1,4 +1,8 @@
-import {addDays, addMinutes, isFriday, parse, subDays} from 'date-fns';
+import {addDays} from 'date-fns/addDays';
+import {addMinutes} from 'date-fns/addMinutes';
+import {isFriday} from 'date-fns/isFriday';
+import {parse} from 'date-fns/parse';
+import {subDays} from 'date-fns/subDays';
 import {clampNumber} from '@helpers/numbers';
 import type {Client} from '@modules/clients';
 import {CUE_LEVELS, type Goal} from '@modules/goals';

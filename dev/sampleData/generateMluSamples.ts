@@ -1,4 +1,4 @@
-import {subDays} from 'date-fns';
+import {subDays} from 'date-fns/subDays';
 import {toCalendarDate} from '@helpers/calendarDate';
 import {clampNumber} from '@helpers/numbers';
 import {calculateAgeMonths, type Client} from '@modules/clients';

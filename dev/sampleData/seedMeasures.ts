@@ -1,4 +1,4 @@
-import {subDays} from 'date-fns';
+import {subDays} from 'date-fns/subDays';
 import type {Transaction} from '@database/types';
 import {toCalendarDate} from '@helpers/calendarDate';
 import {calculateAgeMonths, type Client} from '@modules/clients';

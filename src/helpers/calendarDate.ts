@@ -1,4 +1,6 @@
-import {differenceInCalendarDays, format, isExists} from 'date-fns';
+import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
+import {format} from 'date-fns/format';
+import {isExists} from 'date-fns/isExists';
 
 /** `YYYY-MM-DD`. It names a day, not an instant, and sorts as text. */
 export type CalendarDate = string;

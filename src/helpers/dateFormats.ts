@@ -1,4 +1,5 @@
-import {format, isSameYear} from 'date-fns';
+import {format} from 'date-fns/format';
+import {isSameYear} from 'date-fns/isSameYear';
 import {commonStrings} from '@locales/common';
 import {toLocalNoon, type CalendarDate} from './calendarDate';
 

@@ -1,4 +1,4 @@
-import {formatCount} from './plural';
+import {formatCount, formatInteger} from './plural';
 
 export const clientStrings = {
   fields: {
@@ -46,7 +46,7 @@ export const clientStrings = {
     dobTooEarly: (maxAgeYears: number): string =>
       `Check the year. Age can be at most ${maxAgeYears}.`,
     serviceMinutes: (maxMinutes: number): string =>
-      `Enter whole minutes from 1 to ${maxMinutes.toLocaleString('en-US')}.`,
+      `Enter whole minutes from 1 to ${formatInteger(maxMinutes)}.`,
   },
   dueDates: {
     iep: 'IEP',

@@ -43,7 +43,7 @@ export const clinicalTerms = {
     client_absent: 'Client absent',
     clinician_absent: 'Clinician absent',
     refused: 'Refused',
-    cancelled: 'Cancelled',
+    cancelled: 'Canceled',
   },
   disorderAreas: {
     speech_sound: 'Speech sounds',

@@ -1,3 +1,5 @@
+import {formatInteger} from './plural';
+
 export const commonStrings = {
   appName: 'Tallylark',
   noValue: '—',
@@ -40,7 +42,7 @@ export const commonStrings = {
   invalidDate: 'Enter a real date as MM/DD/YYYY.',
   openCalendar: (fieldLabel: string): string => `Calendar, ${fieldLabel}`,
   textTooLong: (maxLength: number): string =>
-    `Shorten this to ${maxLength.toLocaleString('en-US')} characters or fewer.`,
+    `Shorten this to ${formatInteger(maxLength)} characters or fewer.`,
   minutes: (minutes: number): string => `${minutes} min`,
   underOneMinute: 'Under 1 min',
   tabs: {

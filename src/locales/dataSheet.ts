@@ -1,4 +1,4 @@
-import {formatCount} from './plural';
+import {formatCount, formatInteger} from './plural';
 
 export const dataSheetStrings = {
   blankTitle: 'Data sheet',
@@ -55,7 +55,7 @@ export const dataSheetStrings = {
   correctCount: 'Correct',
   incorrectCount: 'Incorrect',
   invalidCount: (maxCount: number): string =>
-    `Enter a whole number from 0 to ${maxCount.toLocaleString('en-US')}.`,
+    `Enter a whole number from 0 to ${formatInteger(maxCount)}.`,
   removeTarget: 'Remove target',
   removeTargetPrompt: (label: string, trialCount: number) => ({
     title: 'Remove this target?',

@@ -1,4 +1,4 @@
-import {formatCount} from './plural';
+import {formatCount, formatInteger} from './plural';
 
 export const fluencyStrings = {
   types: {
@@ -65,7 +65,7 @@ export const fluencyStrings = {
   sldValue: (pctSld: string): string => `${pctSld} %SLD`,
   wordTotal: (count: number): string => formatCount(count, 'word'),
   invalidWordCount: (maximum: number): string =>
-    `Enter a whole number from 1 to ${maximum.toLocaleString('en-US')}.`,
+    `Enter a whole number from 1 to ${formatInteger(maximum)}.`,
 
   guide: {
     title: 'Severity is a screening guide',

@@ -1,4 +1,4 @@
-import {formatCount} from './plural';
+import {formatCount, formatInteger} from './plural';
 
 export const mluStrings = {
   title: 'MLU Calculator',
@@ -12,7 +12,7 @@ export const mluStrings = {
   age: 'Age in months',
   notSaved: 'Not saved',
   invalidAge: (maximum: number): string =>
-    `Enter whole months, up to ${maximum.toLocaleString('en-US')}.`,
+    `Enter whole months, up to ${formatInteger(maximum)}.`,
   fixBeforeSave: 'Correct the marked field, then save.',
   sampleSizeHint: (recommendedCount: number, missingCount: number): string =>
     `${recommendedCount} or more utterances are recommended. ${missingCount} to go.`,
@@ -40,7 +40,7 @@ export const mluStrings = {
     tooLong: (maxLength: number): string =>
       `An utterance can have up to ${maxLength} characters. Put each one on its own line.`,
     tooMany: (maxCount: number): string =>
-      `A sample can have up to ${maxCount.toLocaleString('en-US')} utterances.`,
+      `A sample can have up to ${formatInteger(maxCount)} utterances.`,
   },
 
   list: {

@@ -1,4 +1,4 @@
-import {startOfDay} from 'date-fns';
+import {startOfDay} from 'date-fns/startOfDay';
 import type {TrendPoint, ValueDomain} from './trendTypes';
 
 const PLOT_TOP = 18;

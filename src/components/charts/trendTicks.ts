@@ -1,10 +1,8 @@
-import {
-  differenceInCalendarDays,
-  eachDayOfInterval,
-  eachMonthOfInterval,
-  format,
-  isSameDay,
-} from 'date-fns';
+import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
+import {eachDayOfInterval} from 'date-fns/eachDayOfInterval';
+import {eachMonthOfInterval} from 'date-fns/eachMonthOfInterval';
+import {format} from 'date-fns/format';
+import {isSameDay} from 'date-fns/isSameDay';
 import type {ValueDomain} from './trendTypes';
 
 const MAX_VALUE_STEP_COUNT = 4;

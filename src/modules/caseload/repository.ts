@@ -1,4 +1,6 @@
-import {endOfDay, startOfMonth, startOfWeek} from 'date-fns';
+import {endOfDay} from 'date-fns/endOfDay';
+import {startOfMonth} from 'date-fns/startOfMonth';
+import {startOfWeek} from 'date-fns/startOfWeek';
 import type {Executor} from '@database/types';
 import {toLocalNoon, type CalendarDate} from '@helpers/calendarDate';
 import {indexById} from '@helpers/collections';

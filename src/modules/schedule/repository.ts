@@ -1,4 +1,5 @@
-import {endOfDay, startOfDay} from 'date-fns';
+import {endOfDay} from 'date-fns/endOfDay';
+import {startOfDay} from 'date-fns/startOfDay';
 import {createPlaceholders, defineTable} from '@database/defineTable';
 import type {Executor, Transaction} from '@database/types';
 import {toLocalNoon, type CalendarDate} from '@helpers/calendarDate';

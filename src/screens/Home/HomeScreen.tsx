@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {format} from 'date-fns';
+import {format} from 'date-fns/format';
 import type {ReactNode} from 'react';
 import {IconButton} from '@components/IconButton';
 import {Screen} from '@components/screen/Screen';

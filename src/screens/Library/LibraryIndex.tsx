@@ -9,7 +9,7 @@ import {
   REFERENCE_CATEGORIES,
   TopicListPanel,
 } from '@modules/reference';
-import {ToolTile} from '@screens/Tools/ToolTile';
+import {ToolTile} from '@components/ToolTile';
 
 export function LibraryIndex(): ReactNode {
   const navigation = useNavigation();

@@ -11,7 +11,7 @@ import {SectionHeading} from '@components/SectionHeading';
 import {commonStrings} from '@locales/common';
 import {toolsStrings as strings} from '@locales/tools';
 import {useStartSession} from '@modules/dataSheet';
-import {ToolTile} from './ToolTile';
+import {ToolTile} from '@components/ToolTile';
 
 const MEASURE_TOOLS = [
   {route: 'FluencyCounter', icon: 'waveform', tone: 'teal', ...strings.fluency},

@@ -5,6 +5,7 @@ import {Row} from '@components/Row';
 import {RowList} from '@components/RowList';
 import {backupStrings} from '@locales/backup';
 import {spacing} from '@styles/tokens';
+import {formatInteger} from '@locales/plural';
 import type {RecordCounts} from '../types';
 
 interface RecordCountTableProps {
@@ -51,11 +52,11 @@ export function RecordCountTable({
             <AppText style={styles.label}>{contents[kind]}</AppText>
             {phoneCounts && (
               <AppText color="onSurfaceVariant" isTabular style={styles.count}>
-                {phoneCounts[kind].toLocaleString('en-US')}
+                {formatInteger(phoneCounts[kind])}
               </AppText>
             )}
             <AppText variant="rowTitle" isTabular style={styles.count}>
-              {backupCounts[kind].toLocaleString('en-US')}
+              {formatInteger(backupCounts[kind])}
             </AppText>
           </Row>
         ))}

@@ -1,4 +1,4 @@
-import {format} from 'date-fns';
+import {format} from 'date-fns/format';
 import {useCallback, useState, type ReactNode} from 'react';
 import {AppText} from '@components/AppText';
 import {Panel} from '@components/Panel';

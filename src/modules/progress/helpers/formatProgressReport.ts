@@ -1,4 +1,5 @@
-import {endOfDay, startOfDay} from 'date-fns';
+import {endOfDay} from 'date-fns/endOfDay';
+import {startOfDay} from 'date-fns/startOfDay';
 import {toLocalNoon, type CalendarDate} from '@helpers/calendarDate';
 import {groupBy} from '@helpers/collections';
 import {formatFullDate} from '@helpers/dateFormats';

@@ -1,4 +1,5 @@
-import {startOfDay, subMonths} from 'date-fns';
+import {startOfDay} from 'date-fns/startOfDay';
+import {subMonths} from 'date-fns/subMonths';
 import {toLocalNoon, type CalendarDate} from '@helpers/calendarDate';
 import type {Client} from '@modules/clients';
 import type {ProgressRange} from '../types';

@@ -1,4 +1,5 @@
-import {addMinutes, format} from 'date-fns';
+import {addMinutes} from 'date-fns/addMinutes';
+import {format} from 'date-fns/format';
 import {toLocalNoon, type CalendarDate} from '@helpers/calendarDate';
 import {formatTimeOfDay} from '@helpers/dateFormats';
 import type {ScheduleEntry} from '../types';

@@ -1,4 +1,4 @@
-import {startOfMonth} from 'date-fns';
+import {startOfMonth} from 'date-fns/startOfMonth';
 import {groupBy} from '@helpers/collections';
 import type {Attendance, SessionRecord} from '../types';
 import {

@@ -1,4 +1,4 @@
-import {format} from 'date-fns';
+import {format} from 'date-fns/format';
 import {toCalendarDate} from '@helpers/calendarDate';
 import {toWholeMinutes} from '@helpers/dateFormats';
 import {clientStrings} from '@locales/clients';

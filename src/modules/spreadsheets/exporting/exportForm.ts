@@ -1,10 +1,8 @@
-import {
-  endOfDay,
-  endOfMonth,
-  startOfDay,
-  startOfMonth,
-  subMonths,
-} from 'date-fns';
+import {endOfDay} from 'date-fns/endOfDay';
+import {endOfMonth} from 'date-fns/endOfMonth';
+import {startOfDay} from 'date-fns/startOfDay';
+import {startOfMonth} from 'date-fns/startOfMonth';
+import {subMonths} from 'date-fns/subMonths';
 import {z} from 'zod';
 import {parseTypedDate, toLocalNoon} from '@helpers/calendarDate';
 import {commonStrings} from '@locales/common';

@@ -1,9 +1,9 @@
 import type {ReactNode} from 'react';
 import {useWindowDimensions, View} from 'react-native';
-import {AppText} from '@components/AppText';
-import type {IconName} from '@components/Icon';
-import {IconTile} from '@components/IconTile';
-import {Touchable} from '@components/Touchable';
+import {AppText} from './AppText';
+import type {IconName} from './Icon';
+import {IconTile} from './IconTile';
+import {Touchable} from './Touchable';
 import type {Tone} from '@styles/colors';
 import {createThemedStyles} from '@styles/theme';
 import {radius, spacing} from '@styles/tokens';
