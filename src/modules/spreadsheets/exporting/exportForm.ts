@@ -17,7 +17,7 @@ export const EXPORT_PERIODS = [
   'custom',
 ] as const;
 
-export type ExportKind = (typeof EXPORT_KINDS)[number];
+type ExportKind = (typeof EXPORT_KINDS)[number];
 
 /** Inclusive epoch milliseconds. */
 export type InstantRange = [start: number, end: number];

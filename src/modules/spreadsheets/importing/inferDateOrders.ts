@@ -8,7 +8,7 @@ import {
 import {getText, listDataRows} from './cells';
 import {classifyDateOrder} from './parseDate';
 
-export interface DateOrderInference {
+interface DateOrderInference {
   /** The columns whose own values prove their order. */
   settledOrders: Partial<Record<DateField, DateOrder>>;
   /** For the other columns: the order of most of the file's dates, or else the device's. */
