@@ -1,5 +1,6 @@
 import {readFileSync} from 'node:fs';
 import {screen} from '@testing-library/react-native';
+import lexicon from '@assets/lexicon.json';
 import licences from '@assets/licences.json';
 import {dependencies} from '../../package.json';
 import {hashDisk, listTemporaryFiles, readRecords} from '../support/backups';
@@ -96,6 +97,7 @@ describe('Delete all data', () => {
 });
 
 describe('licenses', () => {
+  // scripts/generateLicences.mjs updates the list.
   it('lists every dependency with the license that its package declares', () => {
     const expectedLicences = Object.keys(dependencies).map(name => [
       name,
@@ -108,7 +110,13 @@ describe('licenses', () => {
         name,
         licenceIds.join(' AND '),
       ]),
-    ).toEqual(expectedLicences);
+    ).toEqual([...expectedLicences, ['wink-lexicon', 'MIT AND WordNet-3.0']]);
+  });
+
+  it('has the WordNet notice of the lexicon', () => {
+    expect(lexicon.licenceNotice.replace(/\s+/g, ' ')).toContain(
+      licences.texts['WordNet-3.0'],
+    );
   });
 
   it('has the text of every listed license', () => {
