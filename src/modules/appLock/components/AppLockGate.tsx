@@ -1,5 +1,5 @@
 import type {PropsWithChildren, ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View, type ViewStyle} from 'react-native';
 import {LaunchView} from '@components/LaunchView';
 import {layoutStyles} from '@styles/layoutStyles';
 import {useAppLock} from '../hooks/useAppLock';
@@ -38,5 +38,11 @@ export function AppLockGate({
 }
 
 const styles = StyleSheet.create({
-  hidden: {display: 'none'},
+  hidden: Platform.select<ViewStyle>({
+    // On iOS, display: 'none' deletes the native views below it, with the
+    // stack's view controllers and the scroll offsets.
+    ios: {...StyleSheet.absoluteFill, opacity: 0, pointerEvents: 'none'},
+    // Android keeps them, and would give keyboard focus to a transparent view.
+    default: {display: 'none'},
+  }),
 });
