@@ -33,6 +33,9 @@ export const databaseFile: DatabaseFile = {
       name: DATABASE_NAME,
       location: DATA_DIRECTORY_NAME,
     });
+    // Android 12 and older give SQLite no temporary directory, so a large sort
+    // or cascading delete would fail with SQLITE_IOERR_GETTEMPPATH.
+    await connection.executeAsync('PRAGMA temp_store = MEMORY');
     return {
       async execute(sql, parameters = []) {
         const {rows} = await connection.executeAsync<

@@ -14,7 +14,7 @@ const dataDirectory = `${DocumentDirectoryPath}/private`;
 // Real SQLite behind nitro-sqlite's interface, where a BLOB is an ArrayBuffer.
 beforeEach(async () => {
   const database = new (await initSqlJs()).Database();
-  async function executeAsync(sql: string, parameters: unknown[]) {
+  async function executeAsync(sql: string, parameters: unknown[] = []) {
     if (parameters.some(ArrayBuffer.isView)) {
       throw new TypeError('nitro-sqlite cannot bind a typed array');
     }
@@ -75,6 +75,15 @@ it('opens the database beside the audio, in a directory excluded from iCloud bac
   expect(mkdir).toHaveBeenLastCalledWith(dataDirectory, {
     NSURLIsExcludedFromBackupKey: true,
   });
+});
+
+it('keeps temporary tables and statement journals in memory', async () => {
+  const memoryTempStore = 2;
+  const connection = await databaseFile.open();
+
+  expect(await connection.execute('PRAGMA temp_store')).toEqual([
+    {temp_store: memoryTempStore},
+  ]);
 });
 
 it('reports whether the file exists', async () => {
