@@ -11,23 +11,21 @@ export const soapText = {
   assessment: 'Assessment',
   plan: 'Plan',
 
-  presentation: (name: string, adjectives: string): string =>
-    `${name} was ${adjectives}.`,
+  presentation: (name: string, adjectiveLists: string[]): string =>
+    `${name} was ${adjectiveLists.join(' but ')}.`,
   adjectives: {
     alert: 'alert',
     cooperative: 'cooperative',
     engaged: 'engaged',
     tired: 'tired',
-    distracted: 'easily distracted',
-    frustrated: 'frustrated at times',
+    distracted: 'distracted',
+    frustrated: 'frustrated',
   },
   reports: {
-    neededBreaks: (name: string): string =>
-      `${name} needed breaks to stay on task.`,
+    neededBreaks: (name: string): string => `${name} needed breaks.`,
     noConcerns: (): string => 'No new concerns were reported.',
-    practiced: (): string => 'Practice between sessions was reported.',
-    caregiverProgress: (): string =>
-      'A caregiver reported progress outside of therapy.',
+    practiced: (name: string): string => `${name} practiced at home.`,
+    caregiverProgress: (): string => 'A caregiver reported progress.',
   },
 
   seen: (
@@ -51,6 +49,7 @@ export const soapText = {
   },
   result: (pct: number, correct: number, trialCount: number): string =>
     `${pct}% accuracy (${correct} of ${formatCount(trialCount, 'trial')})`,
+  quotedGoal: (text: string): string => `Goal “${text}”`,
   laterResult: ', then ',
   areaMinutes: (area: string, minutes: number): string =>
     `${formatCount(minutes, 'minute')} for ${area.toLowerCase()}`,
@@ -62,16 +61,17 @@ export const soapText = {
     mixed: (): string => 'Results were mixed.',
     lower: (): string => 'Performance was lower than in the previous session.',
     criterionMet: (name: string): string =>
-      `${name} met the mastery criterion for the work in this session.`,
+      `${name} has reached the mastery criterion.`,
     baseline: (): string =>
-      'This session provides the first data for comparison.',
+      'No earlier session data are recorded for comparison.',
   },
-  change: (
-    label: string,
-    previous: string,
-    date: string,
-    current: string,
-  ): string => `${label}: ${current}, compared with ${previous} on ${date}.`,
+  change: (current: string, previous: string, date: string): string =>
+    `${current}, compared with ${previous} on ${date}.`,
+  noChange: (current: string, date: string): string =>
+    `${current}, the same as on ${date}.`,
+  changeFromBaseline: (current: string, baseline: string): string =>
+    `${current}, compared with a baseline of ${baseline}.`,
+  tooFewTrials: 'too few trials for a comparison.',
   criterionReached: (pct: number, sessionCount: number): string =>
     sessionCount === 1
       ? `This meets the ${pct}% target.`

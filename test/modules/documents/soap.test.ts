@@ -61,6 +61,17 @@ describe('formatObjective', () => {
     ).not.toContain('Initial /r/');
   });
 
+  it('quotes the text of a goal without a short label', () => {
+    const text = 'Maya will say /k/ with 80% accuracy.';
+    const record = buildSessionRecord(maya, [
+      {goalId: goal.id, label: text, correct: 1},
+    ]);
+
+    expect(
+      formatObjective(record, {[goal.id]: {...goal, text}}, 'Maya'),
+    ).toContain('- Goal “Maya will say /k/ with 80% accuracy”: 100% accuracy');
+  });
+
   it('reports no treatment for a missed session', () => {
     const record = buildSessionRecord(maya, [], {
       attendanceStatus: 'client_absent',
@@ -93,6 +104,14 @@ describe('formatSoapNote', () => {
 
     expect(formatSoapNote(fields, maya, '')).toContain(
       'Maya was alert, cooperative, and engaged.',
+    );
+  });
+
+  it('contrasts favorable and unfavorable adjectives', () => {
+    const fields = {...EMPTY_FIELDS, phrases: ['tired', 'alert', 'engaged']};
+
+    expect(formatSoapNote(fields, maya, '')).toContain(
+      'Maya was alert and engaged but tired.',
     );
   });
 
@@ -147,6 +166,57 @@ describe('suggestAssessment', () => {
       statement: 'progressing',
       evidence: '- Initial /r/: 60%, compared with 40% on Jan 11.',
     });
+  });
+
+  function suggestForRows(rows, goalOverrides = {}) {
+    const results = rows.map(([sessionId, correct, incorrect, cueLevel]) => ({
+      goalId: goal.id,
+      sessionId,
+      date: NOW,
+      correct,
+      incorrect,
+      cueLevel,
+    }));
+    return suggestAssessment(
+      'current',
+      [{...goal, ...goalOverrides}],
+      new Map([[goal.id, results]]),
+    );
+  }
+
+  it('compares results at a cue level that both sessions used', () => {
+    expect(
+      suggestForRows([
+        ['previous', 5, 5, 'independent'],
+        ['current', 7, 3, 'independent'],
+        ['current', 20, 0, 'maximal'],
+      ]),
+    ).toEqual({
+      statement: 'progressing',
+      evidence:
+        '- Initial /r/: 70% independently, compared with 50% on Jan 11.',
+    });
+  });
+
+  it('suggests no statement from fewer than five trials', () => {
+    expect(
+      suggestForRows([
+        ['previous', 5, 5, null],
+        ['current', 4, 0, null],
+      ]).statement,
+    ).toBeNull();
+  });
+
+  it('states an unchanged result once', () => {
+    expect(suggestFor([[60], [60]]).evidence).toBe(
+      '- Initial /r/: 60%, the same as on Jan 11.',
+    );
+  });
+
+  it('compares a first session with baselinePct', () => {
+    expect(
+      suggestForRows([['current', 6, 4, null]], {baselinePct: 40}).evidence,
+    ).toBe('- Initial /r/: 60%, compared with a baseline of 40%.');
   });
 
   it('suggests nothing when no target is linked to a goal', () => {

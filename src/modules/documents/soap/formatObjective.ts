@@ -12,26 +12,31 @@ import {
   type SessionRecord,
   type TrialTarget,
 } from '@modules/sessions';
-import {appendCuePhrase, endSentence, trimLabel} from './sentences';
+import {appendCuePhrase, endSentence, formatLabel} from './sentences';
 
 /** One line per target, with its cue levels in the order they were used. */
-function listResultLines(targets: TrialTarget[]): string[] {
+function listResultLines(
+  targets: TrialTarget[],
+  goalsById: Record<string, Goal>,
+): string[] {
   const triedTargets = targets.filter(target => countTrials(target) > 0);
-  return [...groupBy(triedTargets, target => trimLabel(target.label))].map(
-    ([label, results]) => {
-      const resultTexts = results.map(result =>
-        appendCuePhrase(
-          soapText.result(
-            calculateAccuracyPct(result) ?? 0,
-            result.correct,
-            countTrials(result),
-          ),
-          result.cueLevel,
+  return [
+    ...groupBy(triedTargets, target =>
+      formatLabel(target.label, goalsById[target.goalId ?? '']),
+    ),
+  ].map(([label, results]) => {
+    const resultTexts = results.map(result =>
+      appendCuePhrase(
+        soapText.result(
+          calculateAccuracyPct(result) ?? 0,
+          result.correct,
+          countTrials(result),
         ),
-      );
-      return `- ${label}: ${resultTexts.join(soapText.laterResult)}.`;
-    },
-  );
+        result.cueLevel,
+      ),
+    );
+    return `- ${label}: ${resultTexts.join(soapText.laterResult)}.`;
+  });
 }
 
 function formatTreatmentTime(
@@ -71,7 +76,7 @@ export function formatObjective(
             toWholeMinutes(durationSec),
             makeUpForSessionId !== null,
           ),
-          ...listResultLines(record.targets),
+          ...listResultLines(record.targets, goalsById),
           formatTreatmentTime(record, goalsById),
         ]
       : [soapText.missed[attendanceStatus](name)];

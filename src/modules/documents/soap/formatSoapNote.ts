@@ -4,7 +4,7 @@ import {formatList} from '@locales/plural';
 import {soapText} from '@locales/soap';
 import type {Client} from '@modules/clients';
 import {endSentence} from './sentences';
-import {ADJECTIVE_PHRASES, REPORT_PHRASES, type SoapFields} from './soapForm';
+import {ADJECTIVE_GROUPS, REPORT_PHRASES, type SoapFields} from './soapForm';
 
 export function getSubjectName(client: Client | undefined): string {
   return client?.firstName ?? soapText.unnamedClient;
@@ -14,15 +14,19 @@ function formatSubjectivePhrases(
   phrases: SoapFields['phrases'],
   name: string,
 ): string {
-  const adjectives = ADJECTIVE_PHRASES.filter(phrase =>
-    phrases.includes(phrase),
-  ).map(phrase => soapText.adjectives[phrase]);
+  const adjectiveLists = ADJECTIVE_GROUPS.map(group =>
+    formatList(
+      group
+        .filter(phrase => phrases.includes(phrase))
+        .map(phrase => soapText.adjectives[phrase]),
+    ),
+  ).filter(Boolean);
   const reports = REPORT_PHRASES.filter(phrase => phrases.includes(phrase)).map(
     phrase => soapText.reports[phrase](name),
   );
   return [
-    ...(adjectives.length > 0
-      ? [soapText.presentation(name, formatList(adjectives))]
+    ...(adjectiveLists.length > 0
+      ? [soapText.presentation(name, adjectiveLists)]
       : []),
     ...reports,
   ].join(' ');

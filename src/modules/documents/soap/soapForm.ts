@@ -3,13 +3,10 @@ import type {CalendarDate} from '@helpers/calendarDate';
 import {paragraphSchema, requiredDateSchema} from '@helpers/formSchemas';
 import {soapStrings} from '@locales/soap';
 
-export const ADJECTIVE_PHRASES = [
-  'alert',
-  'cooperative',
-  'engaged',
-  'tired',
-  'distracted',
-  'frustrated',
+/** The favorable adjectives, then the unfavorable ones. */
+export const ADJECTIVE_GROUPS = [
+  ['alert', 'cooperative', 'engaged'],
+  ['tired', 'distracted', 'frustrated'],
 ] as const;
 export const REPORT_PHRASES = [
   'neededBreaks',
@@ -18,7 +15,8 @@ export const REPORT_PHRASES = [
   'caregiverProgress',
 ] as const;
 export const SUBJECTIVE_PHRASES = [
-  ...ADJECTIVE_PHRASES,
+  ...ADJECTIVE_GROUPS[0],
+  ...ADJECTIVE_GROUPS[1],
   ...REPORT_PHRASES,
 ] as const;
 export const PROGRESS_STATEMENTS = [

@@ -1,3 +1,4 @@
+import {groupBy} from '@helpers/collections';
 import {formatShortDate} from '@helpers/dateFormats';
 import {formatPct} from '@helpers/text';
 import {soapText} from '@locales/soap';
@@ -5,22 +6,26 @@ import {CUE_LEVELS, getGoalLabel, type Goal} from '@modules/goals';
 import {
   calculateAccuracyPct,
   countSessionsAtTarget,
+  countTrials,
   type GoalResult,
 } from '@modules/sessions';
-import {appendCuePhrase, trimLabel} from './sentences';
+import {pairResults, poolByCueLevel} from './pairResults';
+import {appendCuePhrase, formatLabel} from './sentences';
 import type {ProgressStatement} from './soapForm';
 
 /** A smaller change in accuracy is worded as steady. This is a wording rule, not a norm. */
 const MIN_CHANGE_POINTS = 5;
+/** A result with fewer trials is not compared. This is also a wording rule. */
+const MIN_TRIAL_COUNT = 5;
 
 interface GoalTrend {
-  statement: ProgressStatement;
+  statement: ProgressStatement | null;
   evidence: string;
 }
 
 export interface AssessmentSuggestion {
   statement: ProgressStatement | null;
-  /** One line per goal that has an earlier result or has reached its criterion. */
+  /** One line per goal that has an earlier result or a baseline, or has reached its criterion. */
   evidence: string;
 }
 
@@ -53,49 +58,79 @@ function combineDirections(
   return hasDeclined ? 'lower' : 'steady';
 }
 
-function describeChange(
-  label: string,
-  previous: GoalResult,
-  current: GoalResult,
-): string {
-  const formatScore = (result: GoalResult): string =>
-    appendCuePhrase(
-      formatPct(calculateAccuracyPct(result)),
-      previous.cueLevel === current.cueLevel ? null : result.cueLevel,
-    );
-  return soapText.change(
-    label,
-    formatScore(previous),
-    formatShortDate(previous.date, current.date),
-    formatScore(current),
+function formatScore(result: GoalResult): string {
+  return appendCuePhrase(
+    formatPct(calculateAccuracyPct(result)),
+    result.cueLevel,
   );
 }
 
-/** `results` end with the session that the note is about. */
-function findGoalTrend(
-  goal: Goal,
-  results: GoalResult[],
-  current: GoalResult,
-): GoalTrend {
-  const label = trimLabel(getGoalLabel(goal));
-  const previous = results
-    .filter(result => result.sessionId !== current.sessionId)
-    .at(-1);
-  const sessionCount = countSessionsAtTarget(goal, results);
-  const changeText = previous ? describeChange(label, previous, current) : '';
-  if (sessionCount >= goal.requiredSessionCount) {
-    const criterionText = soapText.criterionReached(
-      goal.targetPct,
-      sessionCount,
-    );
-    return {
-      statement: 'criterionMet',
-      evidence: `${changeText || `${label}:`} ${criterionText}`,
-    };
+function describeChange(previous: GoalResult, current: GoalResult): string {
+  const date = formatShortDate(previous.date, current.date);
+  if (formatScore(previous) === formatScore(current)) {
+    return soapText.noChange(formatScore(current), date);
   }
+  const previousScore =
+    previous.cueLevel === current.cueLevel
+      ? formatPct(calculateAccuracyPct(previous))
+      : formatScore(previous);
+  return soapText.change(formatScore(current), previousScore, date);
+}
+
+function compareSessions(
+  previousResults: GoalResult[],
+  currentResults: GoalResult[],
+): GoalTrend {
+  const listComparableResults = (results: GoalResult[]): GoalResult[] =>
+    poolByCueLevel(results).filter(
+      result => countTrials(result) >= MIN_TRIAL_COUNT,
+    );
+  const pair = pairResults(
+    listComparableResults(previousResults),
+    listComparableResults(currentResults),
+  );
+  return pair
+    ? {statement: compareResults(...pair), evidence: describeChange(...pair)}
+    : {statement: null, evidence: soapText.tooFewTrials};
+}
+
+function describeFirstSession(
+  {baselinePct}: Goal,
+  results: GoalResult[],
+): GoalTrend {
+  const [result] = poolByCueLevel(results);
   return {
-    statement: previous ? compareResults(previous, current) : 'baseline',
-    evidence: changeText,
+    statement: 'baseline',
+    evidence:
+      result && baselinePct !== null
+        ? soapText.changeFromBaseline(
+            formatScore(result),
+            formatPct(baselinePct),
+          )
+        : '',
+  };
+}
+
+/** `results` end with the session that the note is about. */
+function findGoalTrend(goal: Goal, results: GoalResult[]): GoalTrend {
+  const [currentResults = [], previousResults] = [
+    ...groupBy(results, result => result.sessionId).values(),
+  ].reverse();
+  const trend = previousResults
+    ? compareSessions(previousResults, currentResults)
+    : describeFirstSession(goal, currentResults);
+  const sessionCount = countSessionsAtTarget(goal, results);
+  const isCriterionMet = sessionCount >= goal.requiredSessionCount;
+  const evidence = [
+    trend.evidence,
+    isCriterionMet && soapText.criterionReached(goal.targetPct, sessionCount),
+  ]
+    .filter(Boolean)
+    .join(' ');
+  return {
+    statement: isCriterionMet ? 'criterionMet' : trend.statement,
+    evidence:
+      evidence && `${formatLabel(getGoalLabel(goal), goal)}: ${evidence}`,
   };
 }
 
@@ -124,13 +159,14 @@ export function suggestAssessment(
     const currentIndex = results
       .map(result => result.sessionId)
       .lastIndexOf(sessionId);
-    const current = results[currentIndex];
-    return current
-      ? findGoalTrend(goal, results.slice(0, currentIndex + 1), current)
-      : [];
+    return currentIndex === -1
+      ? []
+      : findGoalTrend(goal, results.slice(0, currentIndex + 1));
   });
   return {
-    statement: combineStatements(trends.map(trend => trend.statement)),
+    statement: combineStatements(
+      trends.flatMap(trend => trend.statement ?? []),
+    ),
     evidence: trends
       .flatMap(({evidence}) => (evidence ? `- ${evidence}` : []))
       .join('\n'),
