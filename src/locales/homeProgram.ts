@@ -1,4 +1,4 @@
-import {formatCount} from './plural';
+import {formatCount, formatList} from './plural';
 
 function formatFrequency(timesPerWeek: number): string {
   return timesPerWeek === 1 ? 'once a week' : `${timesPerWeek} times a week`;
@@ -15,15 +15,20 @@ export const homeProgramText = {
       'Pick a quiet time of day, and take a break if it gets tiring or frustrating.',
   },
   goal: (text: string): string => `Goal: ${text}`,
+  sameActivities: (goalNumber: number): string =>
+    `Practice this the same way as goal ${goalNumber}.`,
+  helpHeading: 'How to help',
   helpByCueLevel: {
     independent: (name: string): string =>
-      `How to help: the aim is no hints, so wait and let ${name} try first.`,
+      `Let ${name} try without a hint first, and help only if it’s needed.`,
     minimal: (): string =>
-      'How to help: wait a moment, then give one small hint if it’s needed.',
+      'Wait a moment, then give one small hint if it’s needed.',
     moderate: (): string =>
-      'How to help: show how it’s done, then offer a hint on the next try.',
-    maximal: (): string => 'How to help: show each step and do it together.',
+      'Show how it’s done, then offer a hint on the next try.',
+    maximal: (): string => 'Show each step and do it together.',
   },
+  helpForGoals: (goalNumbers: number[], tip: string): string =>
+    `${goalNumbers.length === 1 ? 'Goal' : 'Goals'} ${formatList(goalNumbers.map(String))}: ${tip}`,
   swallowingHeading: 'For swallowing, follow only these instructions:',
   noteHeading: 'A note for you',
   closing: 'Bring any questions to our next session.',

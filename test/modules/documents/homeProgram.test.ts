@@ -62,6 +62,51 @@ it('prefers an activity that matches the wording of the goal', () => {
   );
 });
 
+it.each([
+  ['articulation', 'produce /r/ in isolation', 'Save whole words for later'],
+  ['language', 'answer “who” and “what” questions', 'question words'],
+  ['pragmatics', 'return a greeting', 'Talk about something'],
+  ['voice', 'use rescue breathing', 'call 911'],
+  ['cognition', 'fill a pill organizer', 'Don’t practice with real medicine'],
+])('matches the %s goal “%s”', (domain, text, expectedText) => {
+  const goal = buildGoal(maya, {domain, shortLabel: '', text});
+
+  expect(chooseActivities(goal, 'child', [])[0].text).toContain(expectedText);
+});
+
+it('adds no general activity to one that matches the goal', () => {
+  const goal = buildGoal(maya, {
+    domain: 'voice',
+    text: 'Use rescue breathing.',
+  });
+
+  expect(chooseActivities(goal, 'child', [])).toHaveLength(1);
+});
+
+it('has no activity that involves food or drink', () => {
+  expect(JSON.stringify(activityData)).not.toMatch(
+    /\b(food|snack|meal|cook|eat|drink|sip|recipe)s?\b/i,
+  );
+});
+
+it('refers to an earlier goal instead of repeating its activities', () => {
+  const goals = [buildGoal(maya), buildGoal(maya), buildGoal(maya)];
+
+  expect(
+    listActivityLines(formatHomeProgram(maya, goals, DETAILS, TODAY)).slice(4),
+  ).toEqual(['- Practice this the same way as goal 1.']);
+});
+
+it('gives the tip for a cue level once, with the numbers of its goals', () => {
+  const goals = ['minimal', 'maximal', 'minimal'].map(targetCueLevel =>
+    buildGoal(maya, {targetCueLevel}),
+  );
+
+  expect(formatHomeProgram(maya, goals, DETAILS, TODAY)).toMatch(
+    /How to help\nGoals 1 and 3: Wait a moment.*\nGoal 2: Show each step/,
+  );
+});
+
 it('gives an adult no children’s games', () => {
   const text = formatHomeProgram(
     walter,

@@ -10,12 +10,15 @@ const ADULT_WORDING_AGE_MONTHS = 13 * 12;
 
 const activitySchema = z.strictObject({
   audience: z.enum(['child', 'adult', 'any']),
-  /** The activity is offered only for a goal whose text has one of these. */
+  /** The activity is offered only for a goal whose text has one of these, as whole words. */
   keywords: z.array(z.string()).optional(),
   text: z.string().min(1),
 });
 
-/** Swallowing has no activities: only the clinician's own instructions are safe. */
+/**
+ * Swallowing has no activities: only the clinician's own instructions are safe.
+ * No activity involves food or drink, because any client may have dysphagia.
+ */
 export const activityCatalogSchema = z.record(
   z.enum(GOAL_DOMAINS).exclude(['swallowing']),
   z.array(activitySchema),
@@ -37,7 +40,16 @@ export function getAudience(
   return isChild ? 'child' : 'adult';
 }
 
-/** Prefers activities that match the goal's wording, then ones that the program has not used. */
+/** Pads each word with spaces, so that `includes` matches whole words only. */
+function toPaddedWords(text: string): string {
+  return ` ${text.toLowerCase().replace(/[^a-z]+/g, ' ')} `;
+}
+
+/**
+ * Returns the activities that match the goal's wording, or the domain's general
+ * ones when none does. Activities in `usedActivities` are returned only when no
+ * other is suitable.
+ */
 export function chooseActivities(
   goal: Goal,
   audience: Audience,
@@ -46,16 +58,17 @@ export function chooseActivities(
   if (goal.domain === 'swallowing') {
     return [];
   }
-  const goalText = `${goal.shortLabel} ${goal.text}`.toLowerCase();
+  const goalWords = toPaddedWords(`${goal.shortLabel} ${goal.text}`);
   const candidates = ACTIVITIES[goal.domain].filter(activity =>
     [audience, 'any'].includes(activity.audience),
   );
-  const suitableActivities = [
-    ...candidates.filter(({keywords}) =>
-      keywords?.some(keyword => goalText.includes(keyword)),
-    ),
-    ...candidates.filter(({keywords}) => keywords === undefined),
-  ];
+  const matchingActivities = candidates.filter(({keywords}) =>
+    keywords?.some(keyword => goalWords.includes(toPaddedWords(keyword))),
+  );
+  const suitableActivities =
+    matchingActivities.length > 0
+      ? matchingActivities
+      : candidates.filter(({keywords}) => keywords === undefined);
   const unusedActivities = suitableActivities.filter(
     activity => !usedActivities.includes(activity),
   );
