@@ -70,6 +70,11 @@ export async function createPreviewServices(
     conditions,
     isPersistent,
   });
+  if (!isPersistent) {
+    // So would opening it, so the app receives a connection that is already open.
+    const connection = await storageServices.databaseFile.open();
+    storageServices.databaseFile.open = async () => connection;
+  }
   const {files} = storageServices;
   return {
     ...storageServices,

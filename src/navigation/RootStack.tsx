@@ -1,4 +1,7 @@
-import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
 import type {ComponentType, ReactNode} from 'react';
 import {DataSheetScreen} from '@screens/DataSheet/DataSheetScreen';
 import {ClientTabs} from './ClientTabs';
@@ -34,12 +37,17 @@ const SCREENS: ScreenGroup = {
   ...settingsScreens,
 };
 
+const SCREEN_OPTIONS: NativeStackNavigationOptions = {
+  headerShown: false,
+  orientation: 'portrait',
+  // From iOS 26 a rightward drag anywhere would go back, also on a seek bar.
+  fullScreenGestureEnabled: false,
+};
+
 // No screen uses a modal presentation: on iOS it would cover the portals and the app lock.
 export function RootStack(): ReactNode {
   return (
-    <Stack.Navigator
-      initialRouteName="Tabs"
-      screenOptions={{headerShown: false, orientation: 'portrait'}}>
+    <Stack.Navigator initialRouteName="Tabs" screenOptions={SCREEN_OPTIONS}>
       {Object.entries(SCREENS).map(([name, {component, options}]) => (
         <Stack.Screen
           key={name}

@@ -65,7 +65,11 @@ export function FeedbackProvider({children}: PropsWithChildren): ReactNode {
   return (
     <FeedbackContext value={feedback}>
       <Portal.Host>
-        <View aria-hidden={overlayCount > 0} style={layoutStyles.fill}>
+        {/* A flattened view would be created, and the native stack re-attached, for every overlay. */}
+        <View
+          collapsable={false}
+          aria-hidden={overlayCount > 0}
+          style={layoutStyles.fill}>
           {children}
         </View>
         {confirmation && (
