@@ -8,7 +8,8 @@ import type {ClientActivity} from './types';
 
 const ATTENDED_SESSIONS = `sessions INDEXED BY sessions_by_client
   WHERE clientId = clients.id AND attendanceStatus = 'attended'`;
-const DURATION_IN_RANGE = `SELECT TOTAL(durationSec)
+/** Rounds each session before summing, as `totalAttendance` does. */
+const MINUTES_IN_RANGE = `SELECT TOTAL(ROUND(durationSec / 60.0))
   FROM ${ATTENDED_SESSIONS} AND date BETWEEN ? AND ?`;
 
 /** By client id, for the calendar week (from Sunday) and month up to `today`. */
@@ -22,8 +23,8 @@ export async function listClientActivity(
     await executor.execute<ClientActivity>(
       `SELECT id,
          (SELECT date FROM ${ATTENDED_SESSIONS} ORDER BY date DESC LIMIT 1) AS lastSeenAt,
-         (${DURATION_IN_RANGE}) AS weekDurationSec,
-         (${DURATION_IN_RANGE}) AS monthDurationSec
+         (${MINUTES_IN_RANGE}) AS weekMinutes,
+         (${MINUTES_IN_RANGE}) AS monthMinutes
        FROM clients`,
       [
         startOfWeek(noon).getTime(),

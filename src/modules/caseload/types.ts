@@ -8,6 +8,6 @@ export type CaseloadSortOrder = (typeof CASELOAD_SORT_ORDERS)[number];
 export interface ClientActivity {
   id: string;
   lastSeenAt: number | null;
-  weekDurationSec: number;
-  monthDurationSec: number;
+  weekMinutes: number;
+  monthMinutes: number;
 }

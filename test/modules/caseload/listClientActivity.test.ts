@@ -1,4 +1,5 @@
 import {listClientActivity} from '@modules/caseload';
+import {totalAttendance} from '@modules/sessions';
 import {buildClient, buildSessionRecord, NOW} from '../../support/factories';
 import {openTestStore} from '../../support/openTestStore';
 
@@ -11,10 +12,10 @@ it('splits durations at the start of the local week and month', async () => {
   const {database} = await openTestStore({
     clients: [client],
     sessionRecords: [
-      {date: firstOfMonth - 1, durationSec: 1},
-      {date: firstOfMonth, durationSec: 10},
-      {date: sunday - 1, durationSec: 100},
-      {date: sunday, durationSec: 1000},
+      {date: firstOfMonth - 1, durationSec: 1 * 60},
+      {date: firstOfMonth, durationSec: 10 * 60},
+      {date: sunday - 1, durationSec: 100 * 60},
+      {date: sunday, durationSec: 1000 * 60},
     ].map(fields => buildSessionRecord(client, [], fields)),
   });
 
@@ -22,8 +23,8 @@ it('splits durations at the start of the local week and month', async () => {
 
   expect(activity[client.id]).toMatchObject({
     lastSeenAt: sunday,
-    weekDurationSec: 1000,
-    monthDurationSec: 1110,
+    weekMinutes: 1000,
+    monthMinutes: 1110,
   });
 });
 
@@ -41,7 +42,21 @@ it('ignores missed sessions and the sessions of other clients', async () => {
 
   expect(activity[client.id]).toMatchObject({
     lastSeenAt: null,
-    weekDurationSec: 0,
-    monthDurationSec: 0,
+    weekMinutes: 0,
+    monthMinutes: 0,
   });
+});
+
+it('rounds each session to whole minutes, as the timeline and report do', async () => {
+  const sessionRecords = [1770, 1770, 1775, 29].map(durationSec =>
+    buildSessionRecord(client, [], {durationSec}),
+  );
+  const {database} = await openTestStore({clients: [client], sessionRecords});
+
+  const activity = await listClientActivity(database, TODAY);
+
+  expect(activity[client.id]?.weekMinutes).toBe(90);
+  expect(
+    totalAttendance(sessionRecords.map(({session}) => session)).minutes,
+  ).toBe(90);
 });

@@ -1,6 +1,6 @@
 import type {BadgeProps} from '@components/Badge';
 import type {CalendarDate} from '@helpers/calendarDate';
-import {formatShortDate, toWholeMinutes} from '@helpers/dateFormats';
+import {formatShortDate} from '@helpers/dateFormats';
 import {caseloadStrings as strings} from '@locales/caseload';
 import {clientStrings} from '@locales/clients';
 import {isDateDue, listClientDueDates} from '@modules/clients';
@@ -28,11 +28,10 @@ function getMinutesBadge({client, activity}: CaseloadEntry): BadgeProps | null {
   if (client.serviceMinutes === null || !activity) {
     return null;
   }
-  const deliveredMinutes = toWholeMinutes(
+  const deliveredMinutes =
     client.servicePeriod === 'week'
-      ? activity.weekDurationSec
-      : activity.monthDurationSec,
-  );
+      ? activity.weekMinutes
+      : activity.monthMinutes;
   return {
     label: strings.minutesDelivered(deliveredMinutes, client.serviceMinutes),
     tone: deliveredMinutes >= client.serviceMinutes ? 'success' : 'neutral',
