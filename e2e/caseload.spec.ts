@@ -70,7 +70,7 @@ test('a new client gets a Goal Bank goal, is discharged and is deleted', async (
   await pressButton(page, 'Discharge');
   await pressButton(page, 'Back');
   await chooseOption(page, 'Discharged 1');
-  await pressButton(page, /^Walter, /);
+  await pressButton(page, /^Walter/);
   await pressButton(page, 'More options');
   await pressButton(page, 'Delete client');
   await pressButton(page, 'Delete');

@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {screen, within} from '@testing-library/react-native';
 import {
   buildClient,
   buildGoal,
@@ -33,7 +33,7 @@ async function openCaseload(setup: TestSetup) {
 /** FlashList recycles views, so rows are ordered by the `index` prop of their container. */
 function listRowNames() {
   return screen
-    .queryAllByRole('button', {name: /^(Amara|Maya|Owen|Zoë)[^,]*, —/})
+    .queryAllByRole('button', {name: /^(Amara|Maya|Owen|Zoë)/})
     .map(row => {
       let container = row;
       while (container.props.index === undefined && container.parent) {
@@ -54,6 +54,14 @@ it('acceptance check 1: the caseload is empty on a fresh install', async () => {
   expect(
     screen.getByRole('heading', {name: 'No clients yet'}),
   ).toBeOnTheScreen();
+});
+
+it('shows no placeholder under a client without a birth date or diagnosis', async () => {
+  await openCaseload({clients: [amara]});
+
+  const row = screen.getByRole('button', {name: /^Amara/});
+
+  expect(within(row).queryByText('—')).toBeNull();
 });
 
 it('shows age, diagnosis, due dates, due goals and minutes in a row', async () => {

@@ -3,7 +3,7 @@ export {ClientField} from './components/ClientField';
 export {ClientPickerSheet} from './components/ClientPickerSheet';
 export {GroupPickerSheet} from './components/GroupPickerSheet';
 export {calculateAgeMonths, formatAge, formatAgeMonths} from './helpers/age';
-export {formatClientName} from './helpers/clientName';
+export {formatClientName, formatNameInGroup} from './helpers/clientName';
 export * from './helpers/clientForm';
 export * from './helpers/clientRules';
 export * from './helpers/dueDates';

@@ -22,9 +22,14 @@ export function ClientIdentity({
         <AppText role="heading" variant="title" numberOfLines={2}>
           {formatClientName(client)}
         </AppText>
-        <AppText variant="bodySmall" color="onSurfaceVariant" numberOfLines={2}>
-          {details}
-        </AppText>
+        {details !== '' && (
+          <AppText
+            variant="bodySmall"
+            color="onSurfaceVariant"
+            numberOfLines={2}>
+            {details}
+          </AppText>
+        )}
       </View>
     </Row>
   );

@@ -12,11 +12,12 @@ import {formatClientName} from '../helpers/clientName';
 import {describeClient} from '../helpers/describeClient';
 import {searchClients} from '../helpers/searchClients';
 import {selectClients} from '../slice';
-import type {Client} from '../types';
+import {CLIENT_STATUSES, type Client} from '../types';
 import {ClientAvatar} from './ClientAvatar';
 
 interface ClientSearchListProps {
   excludedClientIds?: string[];
+  pinnedClientIds?: string[];
   renderRow: (
     client: Client,
     rowProps: Pick<
@@ -26,23 +27,22 @@ interface ClientSearchListProps {
   ) => ReactElement;
 }
 
-/** A searchable list with the active clients first. */
+/** A searchable list of the pinned clients, then the active ones, then the discharged ones. */
 export function ClientSearchList({
   excludedClientIds,
+  pinnedClientIds,
   renderRow,
 }: ClientSearchListProps): ReactNode {
   const allClients = useAppSelector(selectClients);
   const today = useToday();
   const [query, setQuery] = useState('');
   const clients = useMemo(() => {
-    const matches = searchClients(allClients, query).filter(
-      client => !excludedClientIds?.includes(client.id),
-    );
-    return [
-      ...matches.filter(client => client.status === 'active'),
-      ...matches.filter(client => client.status === 'discharged'),
-    ];
-  }, [allClients, excludedClientIds, query]);
+    const getRank = ({id, status}: Client): number =>
+      pinnedClientIds?.includes(id) ? -1 : CLIENT_STATUSES.indexOf(status);
+    return searchClients(allClients, query)
+      .filter(client => !excludedClientIds?.includes(client.id))
+      .sort((first, second) => getRank(first) - getRank(second));
+  }, [allClients, excludedClientIds, pinnedClientIds, query]);
 
   return (
     <>

@@ -19,11 +19,11 @@ interface GroupPickerSheetProps {
 export function GroupPickerSheet({
   title,
   confirmLabel,
-  initialClientIds = [],
+  initialClientIds,
   onConfirm,
   onDismiss,
 }: GroupPickerSheetProps): ReactNode {
-  const [clientIds, setClientIds] = useState(initialClientIds);
+  const [clientIds, setClientIds] = useState(initialClientIds ?? []);
   const isFull = clientIds.length >= MAX_GROUP_SIZE;
   return (
     <BottomSheet
@@ -46,6 +46,7 @@ export function GroupPickerSheet({
         />
       }>
       <ClientSearchList
+        pinnedClientIds={initialClientIds}
         renderRow={({id}, rowProps) => (
           <CheckboxRow
             {...rowProps}

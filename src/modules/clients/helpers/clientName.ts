@@ -18,3 +18,14 @@ export function getClientInitials({
     .join('')
     .toUpperCase();
 }
+
+/** The first name, or the full name when another client of `group` has the same first name. */
+export function formatNameInGroup(
+  client: Client,
+  group: readonly (Client | undefined)[],
+): string {
+  const isFirstNameShared = group.some(
+    other => other?.id !== client.id && other?.firstName === client.firstName,
+  );
+  return isFirstNameShared ? formatClientName(client) : client.firstName;
+}

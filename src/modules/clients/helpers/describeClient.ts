@@ -5,9 +5,12 @@ import {clientStrings} from '@locales/clients';
 import type {Client} from '../types';
 import {formatAge} from './age';
 
-/** "5;4 · Speech sound disorder" */
+/** "5;4 · Speech sound disorder". Empty when `dob` is null and there is no diagnosis. */
 export function describeClient(client: Client, today: CalendarDate): string {
-  return joinDetails([formatAge(client.dob, today), client.diagnoses[0]]);
+  const {dob, diagnoses} = client;
+  return dob === null && diagnoses.length === 0
+    ? ''
+    : joinDetails([formatAge(dob, today), diagnoses[0]]);
 }
 
 /** "Active" or "Discharged Jan 11, 2027" */
