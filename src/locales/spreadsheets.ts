@@ -85,6 +85,7 @@ export const importStrings = {
   matchColumns: 'Match columns',
   dateOrderQuestion: (example: string): string => `Which date is ${example}?`,
   dateOrderHint: 'Other dates that can be read both ways will follow it.',
+  newClientSetting: 'Setting for new clients (optional)',
   overwrite: 'Replace saved details',
   overwriteHint: (count: number): string =>
     `${formatCount(count, 'detail differs', 'details differ')} from what you’ve saved.`,

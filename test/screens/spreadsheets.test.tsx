@@ -47,6 +47,17 @@ describe('import', () => {
     ).toBeEnabled();
   });
 
+  it('gives new clients the chosen setting, which names their review an IEP', async () => {
+    await previewFile('Name,Annual review\nAda Lund,1/21/2027');
+
+    await chooseOption('School');
+    await pressButton('Import 1 client');
+
+    expect(
+      await screen.findByRole('button', {name: /^Ada Lund.*IEP in 10 days/}),
+    ).toBeOnTheScreen();
+  });
+
   it('rereads the dates when the other order is chosen', async () => {
     await previewFile('Name,DOB\nAda Lund,03/04/2018');
 

@@ -67,6 +67,7 @@ export function importClients(plannedClients: PlannedClient[]): AppThunk {
               sortIndex: lastSortIndex + 1 + index,
               domain,
               text: fields.text,
+              shortLabel: fields.shortLabel,
               baselinePct: fields.baselinePct,
               baselineDescription: fields.baselineDescription,
               targetPct: fields.targetPct,

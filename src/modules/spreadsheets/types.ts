@@ -65,7 +65,7 @@ export interface ImportProblem {
 
 export interface ImportedGoal extends Pick<
   Goal,
-  'text' | 'baselinePct' | 'baselineDescription' | 'targetPct'
+  'text' | 'shortLabel' | 'baselinePct' | 'baselineDescription' | 'targetPct'
 > {
   domain: GoalDomain | null;
   /** The domain cell as written. */

@@ -194,10 +194,55 @@ describe('goals', () => {
     ['Say /s/', '', 80],
     ['Say /s/ with 90% accuracy', '', 90],
     ['Go from 20% accuracy to 70% accuracy', '', 80],
+    ['Say /s/ with 90 percent accuracy', '', 90],
+    ['Say /s/ in 3 out of 4 opportunities', '', 75],
+    ['Say /s/ in 9/10 trials over 2 of 3 sessions', '', 90],
+    ['Say /s/ with 90% accuracy in 3 of 4 trials', '', 90],
+    ['Go from 1 of 4 trials to 3 of 4 trials', '', 80],
+    ['Say /s/ in 5 of 4 trials', '', 80],
   ])('reads "%s" with target "%s" as %d', async (goal, target, targetPct) => {
     const plan = await planFile(`Name;Goal;Target\nAda;${goal};${target}`);
 
     expect(plan.goals).toMatchObject([{targetPct}]);
+  });
+
+  it.each([
+    [
+      'By May 2027, given a model, Ada will name pictures in 4 of 5 trials.',
+      'Name pictures',
+    ],
+    [
+      'Given a visual cue, Will will be able to produce /k/, /g/ in 2-syllable words, with 80% accuracy.',
+      'Produce /k/, /g/ in 2-syllable words',
+    ],
+    [
+      'By the end of the IEP year, Ada will retell a story with 3 details as measured by logs.',
+      'Retell a story with 3 details',
+    ],
+    [
+      'By the end of the IEP year, Ada will greet peers (e.g. hello). Data is taken weekly.',
+      'Greet peers (e.g. hello)',
+    ],
+    ['Ada will name pictures with 80% accuracy.', ''],
+    [
+      'By the end of the IEP year, production of /r/ will be correct in conversation.',
+      '',
+    ],
+  ])('gives "%s" the short label "%s"', async (text, shortLabel) => {
+    const plan = await planFile(`Name;Goal\nAda;${text}`);
+
+    expect(plan.goals).toMatchObject([{text, shortLabel}]);
+  });
+
+  it('gives no short label to two goals that name the same behavior', async () => {
+    const rows = ['a model', 'no help'].map(
+      condition =>
+        `Ada;By the end of the IEP year, given ${condition}, Ada will name pictures.`,
+    );
+
+    const plan = await planFile(['Name;Goal', ...rows].join('\n'));
+
+    expect(plan.goals).toMatchObject([{shortLabel: ''}, {shortLabel: ''}]);
   });
 
   it('reports a baseline and a target over 100%', async () => {

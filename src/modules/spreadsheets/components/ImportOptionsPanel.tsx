@@ -8,7 +8,9 @@ import {ListRow} from '@components/ListRow';
 import {Panel} from '@components/Panel';
 import {RowList} from '@components/RowList';
 import {toLocalNoon} from '@helpers/calendarDate';
+import {clinicalTerms} from '@locales/clinicalTerms';
 import {importStrings as strings} from '@locales/spreadsheets';
+import {CLIENT_SETTINGS} from '@modules/clients';
 import {spacing} from '@styles/tokens';
 import type {ImportReview} from '../hooks/useImportReview';
 import type {SheetReading} from '../hooks/useSheetReading';
@@ -31,7 +33,7 @@ function formatDateReading(text: string, order: DateOrder): string {
 /** `children` go above the columns row. */
 export function ImportOptionsPanel({
   reading: {layout, ambiguousDateText, dateOrder, setDateOrder},
-  review: {plan, shouldOverwrite, setShouldOverwrite},
+  review: {plan, setting, chooseSetting, shouldOverwrite, setShouldOverwrite},
   onEditColumns,
   children,
 }: ImportOptionsPanelProps): ReactNode {
@@ -59,6 +61,17 @@ export function ImportOptionsPanel({
             }
             value={dateOrder}
             onChange={setDateOrder}
+            style={styles.question}
+          />
+        )}
+        {plan.clients.some(planned => !planned.savedClient) && (
+          <ChoiceChips
+            label={strings.newClientSetting}
+            options={CLIENT_SETTINGS}
+            getOptionLabel={option => clinicalTerms.settings[option]}
+            value={setting}
+            onChange={chooseSetting}
+            onClear={() => chooseSetting(null)}
             style={styles.question}
           />
         )}

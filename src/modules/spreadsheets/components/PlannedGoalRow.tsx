@@ -16,7 +16,7 @@ interface PlannedGoalRowProps {
 }
 
 export function PlannedGoalRow({
-  goal: {text, domain, baselinePct, baselineDescription, targetPct},
+  goal: {text, shortLabel, domain, baselinePct, baselineDescription, targetPct},
   onPress,
 }: PlannedGoalRowProps): ReactNode {
   const styles = useStyles();
@@ -43,6 +43,7 @@ export function PlannedGoalRow({
           icon={domain ? undefined : 'alert-outline'}
         />
       </Row>
+      {shortLabel !== '' && <AppText variant="label">{shortLabel}</AppText>}
       <AppText variant="bodySmall" numberOfLines={5}>
         {text}
       </AppText>

@@ -1,14 +1,14 @@
 import {useMemo, useState} from 'react';
 import {toggleItem} from '@helpers/collections';
 import {useAppSelector} from '@hooks/useStore';
-import {selectClients} from '@modules/clients';
+import {selectClients, type ClientSetting} from '@modules/clients';
 import {selectGoalsByClientId, type GoalDomain} from '@modules/goals';
 import type {ParsedRows} from '../importing/parseRows';
 import {planImport} from '../importing/planImport';
 import type {ImportedGoal, ImportPlan, PlannedClient} from '../types';
 
 export interface ImportReview {
-  /** Its goals carry the chosen domains. */
+  /** Its goals carry the chosen domains, and its new clients the chosen setting. */
   plan: ImportPlan;
   includedClients: PlannedClient[];
   /** The included goals that have no domain yet. */
@@ -16,6 +16,8 @@ export interface ImportReview {
   excludedClientIds: string[];
   toggleClient(clientId: string): void;
   chooseDomain(goals: ImportedGoal[], domain: GoalDomain): void;
+  setting: ClientSetting | null;
+  chooseSetting(setting: ClientSetting | null): void;
   shouldOverwrite: boolean;
   setShouldOverwrite(shouldOverwrite: boolean): void;
 }
@@ -25,6 +27,7 @@ export function useImportReview(parsedRows: ParsedRows): ImportReview {
   const savedClients = useAppSelector(selectClients);
   const goalsByClientId = useAppSelector(selectGoalsByClientId);
   const [shouldOverwrite, setShouldOverwrite] = useState(false);
+  const [setting, chooseSetting] = useState<ClientSetting | null>(null);
   const [excludedClientIds, setExcludedClientIds] = useState<string[]>([]);
   const [domainsByKey, setDomainsByKey] = useState<Record<string, GoalDomain>>(
     {},
@@ -39,13 +42,16 @@ export function useImportReview(parsedRows: ParsedRows): ImportReview {
       ...basePlan,
       clients: basePlan.clients.map(planned => ({
         ...planned,
+        client: planned.savedClient
+          ? planned.client
+          : {...planned.client, setting},
         goals: planned.goals.map(goal => ({
           ...goal,
           domain: domainsByKey[goal.key] ?? goal.domain,
         })),
       })),
     }),
-    [basePlan, domainsByKey],
+    [basePlan, domainsByKey, setting],
   );
   const includedClients = plan.clients.filter(
     ({client}) => !excludedClientIds.includes(client.id),
@@ -64,6 +70,8 @@ export function useImportReview(parsedRows: ParsedRows): ImportReview {
         ...current,
         ...Object.fromEntries(goals.map(goal => [goal.key, domain])),
       })),
+    setting,
+    chooseSetting,
     shouldOverwrite,
     setShouldOverwrite,
   };

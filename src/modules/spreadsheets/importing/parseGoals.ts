@@ -4,6 +4,7 @@ import {importStrings} from '@locales/spreadsheets';
 import {DEFAULT_TARGET_PCT} from '@modules/goals';
 import type {ImportedGoal, SheetLayout, SheetRow} from '../types';
 import {getCells, getText} from './cells';
+import {inferShortLabel, inferTargetPct} from './inferGoalFields';
 import {parseDomain} from './parseDomain';
 
 const {problems, fields: fieldLabels} = importStrings;
@@ -58,14 +59,6 @@ function isValidTarget(pct: number | null): pct is number {
   return pct !== null && pct >= 1 && pct <= 100;
 }
 
-/** The goal's own "90% accuracy" when it has exactly one percentage, or else the default. */
-function inferTargetPct(goalText: string): number {
-  const isSingle = goalText.indexOf('%') === goalText.lastIndexOf('%');
-  const match = /(?:^|[^\d.])(\d{1,3}) ?% (?:accura|of )/i.exec(goalText);
-  const pct = match && isSingle ? Number(match[1]) : null;
-  return isValidTarget(pct) ? pct : DEFAULT_TARGET_PCT;
-}
-
 function parseTarget(
   text: string,
   goalText: string,
@@ -76,10 +69,13 @@ function parseTarget(
     return pct;
   }
   const inferredPct = inferTargetPct(goalText);
+  const fallbackPct = isValidTarget(inferredPct)
+    ? inferredPct
+    : DEFAULT_TARGET_PCT;
   if (text) {
-    reportProblem(problems.invalidTarget(text, inferredPct));
+    reportProblem(problems.invalidTarget(text, fallbackPct));
   }
-  return inferredPct;
+  return fallbackPct;
 }
 
 /** The n-th goal column goes with the n-th domain, baseline and target columns. */
@@ -107,6 +103,7 @@ export function parseGoals(
     }
     return {
       text,
+      shortLabel: inferShortLabel(text),
       ...parseBaseline(baselineText, context),
       targetPct: parseTarget(targetText, text, context),
       domain: parseDomain(domainText),

@@ -108,6 +108,22 @@ function listNewGoals(savedGoals: Goal[], rows: ImportedRow[]): ImportedGoal[] {
   return [...goalsByKey.values()].flatMap(goals => goals.slice(0, 1));
 }
 
+/** Clears an inferred label that another goal of the client also has. */
+function clearRepeatedLabels(
+  savedGoals: Goal[],
+  newGoals: ImportedGoal[],
+): ImportedGoal[] {
+  const goalsByLabel = groupBy(
+    [...savedGoals, ...newGoals],
+    goal => goal.shortLabel,
+  );
+  return newGoals.map(goal =>
+    goalsByLabel.get(goal.shortLabel)?.length === 1
+      ? goal
+      : {...goal, shortLabel: ''},
+  );
+}
+
 function planClient(
   match: ClientMatch,
   {goalsByClientId, shouldOverwrite}: PlanOptions,
@@ -125,7 +141,8 @@ function planClient(
     );
   const details = mergeDetails(match, shouldOverwrite);
   const diagnoses = mergeDiagnoses(client.diagnoses, rows);
-  const goals = listNewGoals(goalsByClientId.get(client.id) ?? [], rows);
+  const savedGoals = goalsByClientId.get(client.id) ?? [];
+  const goals = clearRepeatedLabels(savedGoals, listNewGoals(savedGoals, rows));
   return {
     ...details,
     client: {...client, ...details.changes, diagnoses},
