@@ -62,6 +62,9 @@ test('dashboard and attendance', async ({page}) => {
   await pressButton(page, /^10:00 AM/);
   await captureScreen(page, 'home-missed-reason');
   await pressButton(page, 'Client absent');
+  await pressButton(page, 'Cancel the rest of today');
+  await captureScreen(page, 'home-missed-day');
+  await pressButton(page, 'Close');
   await pressButton(page, /^Start, .*9:15 AM$/);
   await pressButton(page, /^Minimize/);
   await getButton(page, 'Resume session').scrollIntoViewIfNeeded();
@@ -72,6 +75,8 @@ test('schedule', async ({page}) => {
   await openApp(page);
   await pressButton(page, 'Schedule');
   await captureScreen(page, 'schedule');
+  await scrollToHeading(page, 'Not made up');
+  await captureScreen(page, 'schedule-make-ups');
   await pressButton(page, /^More options, .*9:15 AM$/);
   await captureScreen(page, 'schedule-menu');
   await pressButton(page, 'Edit');

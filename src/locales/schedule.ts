@@ -31,14 +31,22 @@ export const scheduleStrings = {
     partlyDone: 'Partly done',
     missed: 'Missed',
   },
-  memberSeen: (firstName: string): string => `${firstName} seen`,
-  memberMissed: (firstName: string): string => `${firstName} missed`,
+  memberSeen: (name: string): string => `${name} seen`,
+  memberMissed: (name: string): string => `${name} missed`,
   attendance: 'Attendance',
   absent: 'Absent',
   markAbsent: (name: string): string => `Absent, ${name}`,
   otherReason: (name: string): string => `Missed for another reason, ${name}`,
   groupMissed: 'The whole group missed it',
   restMissed: 'The rest missed it',
+  missedDay: 'Cancel the rest of today',
+  missedDaySubtitle: (count: number): string =>
+    `All ${count} sessions not yet held today`,
+
+  makeUpsTitle: 'Not made up',
+  makeUpsSubtitle: (dayCount: number): string =>
+    `Missed in the last ${dayCount} days`,
+  showMore: (hiddenCount: number): string => `Show more (${hiddenCount})`,
 
   add: 'Add to schedule',
   emptyTitle: 'Plan your week',
@@ -54,6 +62,8 @@ export const scheduleStrings = {
   remove: 'Remove from schedule',
   removed: 'Removed from the schedule',
 
+  saved: (weekdays: string, time: string): string =>
+    `Saved for ${weekdays} at ${time}`,
   editTitle: 'Edit scheduled session',
   clients: 'Client or group',
   chooseClients: 'Choose clients',

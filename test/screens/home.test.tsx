@@ -19,18 +19,21 @@ const DAY_MS = 24 * 60 * 60 * 1000;
 const maya = buildClient();
 const eli = buildClient({firstName: 'Eli', lastInitialOrName: 'Lund'});
 
-function renderScheduledMorning(clients: Client[]) {
+function renderScheduledMorning(clients: Client[], startTimes = ['09:00']) {
   return renderApp({
     clients,
     goals: clients.map(client => buildGoal(client)),
-    seed: (transaction: Transaction) =>
-      saveScheduleEntry(transaction, {
-        id: 'entry',
-        weekdayIndex: 1,
-        startTime: '09:00',
-        durationMinutes: 30,
-        clientIds: clients.map(client => client.id),
-      }),
+    seed: async (transaction: Transaction) => {
+      for (const startTime of startTimes) {
+        await saveScheduleEntry(transaction, {
+          id: `entry-${startTime}`,
+          weekdayIndex: 1,
+          startTime,
+          durationMinutes: 30,
+          clientIds: clients.map(client => client.id),
+        });
+      }
+    },
   });
 }
 
@@ -154,6 +157,66 @@ describe('Today', () => {
     await pressButton('Start, Maya, Eli, 9:00 AM');
 
     expect(screen.getByRole('heading', {name: 'Maya Reyes'})).toBeOnTheScreen();
+  });
+
+  it('tells two members with the same first name apart', async () => {
+    await renderScheduledMorning([
+      maya,
+      buildClient({lastInitialOrName: 'Cho'}),
+      eli,
+    ]);
+
+    await pressButton(/^9:00 AM · Maya Reyes, Maya Cho, Eli/);
+    await pressButton('Absent, Maya Cho');
+
+    expect(await screen.findByText('Maya Cho missed')).toBeOnTheScreen();
+  });
+
+  it('offers a make-up for a missed entry', async () => {
+    await renderScheduledMorning([maya]);
+    await pressButton(/^9:00 AM/);
+    await pressButton('Client absent');
+
+    await pressButton(/Missed$/);
+
+    expect(
+      await screen.findByRole('button', {name: 'Start make-up'}),
+    ).toBeOnTheScreen();
+  });
+
+  it('leaves a later entry pending while a make-up is in progress', async () => {
+    await renderScheduledMorning([maya], ['09:00', '14:00']);
+    await pressButton(/^9:00 AM/);
+    await pressButton('Client absent');
+    await pressButton(/Missed$/);
+
+    await pressButton('Start make-up');
+    await pressButton(/^Minimize/);
+    await pressButton('Back');
+
+    expect(
+      await screen.findByRole('button', {name: 'Start, Maya Reyes, 2:00 PM'}),
+    ).toBeOnTheScreen();
+  });
+
+  it('logs the rest of the day as missed in two taps, and keeps a finished entry', async () => {
+    await renderScheduledMorning([maya], ['09:00', '11:00', '14:00']);
+    await pressButton('Start, Maya Reyes, 9:00 AM');
+    await pressButton('Correct, Initial /r/');
+    await pressButton('Finish');
+    await pressButton('Back');
+
+    await pressButton('Cancel the rest of today');
+    await pressButton('Clinician absent');
+
+    expect(
+      await screen.findAllByRole('button', {
+        name: /Clinician absent · Missed$/,
+      }),
+    ).toHaveLength(2);
+    expect(
+      screen.getByRole('button', {name: /^9:00 AM.*Done$/}),
+    ).toBeOnTheScreen();
   });
 
   it('moves to the next day at midnight', async () => {

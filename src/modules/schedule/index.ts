@@ -1,9 +1,11 @@
 export {OverlapNotice} from './components/OverlapNotice';
+export {PendingMakeUpsPanel} from './components/PendingMakeUpsPanel';
 export {ScheduleFields} from './components/ScheduleFields';
 export {TodayPanel} from './components/TodayPanel';
 export {WeekdayPanel} from './components/WeekdayPanel';
 export {WeekdayStrip} from './components/WeekdayStrip';
-export {getEndTime} from './helpers/entryTimes';
+export {formatWeekdayList} from './helpers/entryLabels';
+export {formatStartTime, getEndTime} from './helpers/entryTimes';
 export * from './helpers/scheduleForm';
 export * from './repository';
 export {saveScheduleForm} from './thunks';

@@ -1,13 +1,16 @@
 import {endOfDay} from 'date-fns/endOfDay';
 import {startOfDay} from 'date-fns/startOfDay';
+import {subDays} from 'date-fns/subDays';
 import {createPlaceholders, defineTable} from '@database/defineTable';
 import type {Executor, Transaction} from '@database/types';
 import {toLocalNoon, type CalendarDate} from '@helpers/calendarDate';
 import {groupBy} from '@helpers/collections';
-import {ATTENDANCE_STATUSES} from '@modules/sessions';
+import {ATTENDANCE_STATUSES, MISSED_STATUSES} from '@modules/sessions';
 import {
+  MAKE_UP_DAY_COUNT,
   scheduleMemberSchema,
   scheduleSlotSchema,
+  type MissedSession,
   type ScheduleEntry,
   type Visit,
 } from './types';
@@ -87,5 +90,23 @@ export function listVisits(
       startOfDay(noon).getTime(),
       endOfDay(noon).getTime(),
     ],
+  );
+}
+
+/** Active clients' missed sessions of the last `MAKE_UP_DAY_COUNT` days, latest first. */
+export function listSessionsWithoutMakeUp(
+  executor: Executor,
+  today: CalendarDate,
+): Promise<MissedSession[]> {
+  const startDate = startOfDay(subDays(toLocalNoon(today), MAKE_UP_DAY_COUNT));
+  return executor.execute<MissedSession>(
+    `SELECT missed.id, clientId, date, attendanceStatus
+     FROM sessions AS missed INDEXED BY sessions_by_date
+     JOIN clients ON clients.id = clientId
+     WHERE attendanceStatus IN (${createPlaceholders(MISSED_STATUSES)})
+       AND date >= ? AND clients.status = 'active'
+       AND NOT EXISTS (SELECT 1 FROM sessions WHERE makeUpForSessionId = missed.id)
+     ORDER BY date DESC, missed.rowid`,
+    [...MISSED_STATUSES, startDate.getTime()],
   );
 }

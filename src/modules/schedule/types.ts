@@ -1,10 +1,13 @@
 import {z} from 'zod';
 import {countSchema, idSchema} from '@database/fieldSchemas';
 import type {Client} from '@modules/clients';
-import type {AttendanceStatus} from '@modules/sessions';
+import type {AttendanceStatus, Session} from '@modules/sessions';
 
 /** In display order, from Monday. */
 export const WEEKDAY_INDEXES = [1, 2, 3, 4, 5, 6, 0];
+
+/** How long a missed session without a make-up stays listed. */
+export const MAKE_UP_DAY_COUNT = 30;
 
 export const scheduleSlotSchema = z.object({
   id: idSchema,
@@ -35,6 +38,11 @@ export interface Visit {
   date: number;
   status: AttendanceStatus | 'in_progress';
 }
+
+export type MissedSession = Pick<
+  Session,
+  'id' | 'clientId' | 'date' | 'attendanceStatus'
+>;
 
 export type AgendaStatus =
   'pending' | 'inProgress' | 'done' | 'partlyDone' | 'missed';

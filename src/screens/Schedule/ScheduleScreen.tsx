@@ -6,6 +6,7 @@ import {useDatabaseQuery} from '@hooks/useDatabaseQuery';
 import {scheduleStrings as strings} from '@locales/schedule';
 import {
   listScheduleEntries,
+  PendingMakeUpsPanel,
   WeekdayPanel,
   WeekdayStrip,
 } from '@modules/schedule';
@@ -36,6 +37,7 @@ export function ScheduleScreen({
               onSelect={setWeekdayIndex}
             />
             <WeekdayPanel entries={entries} weekdayIndex={weekdayIndex} />
+            <PendingMakeUpsPanel />
           </>
         )}
       </QueryView>

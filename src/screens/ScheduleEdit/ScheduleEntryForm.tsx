@@ -8,9 +8,10 @@ import {Screen} from '@components/screen/Screen';
 import {useDiscardPrompt} from '@hooks/useDiscardPrompt';
 import {useFormSubmit} from '@hooks/useFormSubmit';
 import {useAppDispatch} from '@hooks/useStore';
-import {commonStrings} from '@locales/common';
 import {scheduleStrings as strings} from '@locales/schedule';
 import {
+  formatStartTime,
+  formatWeekdayList,
   getEndTime,
   OverlapNotice,
   saveScheduleForm,
@@ -59,7 +60,6 @@ export function ScheduleEntryForm({
   }
 
   function startNextEntry(savedValues: ScheduleFormOutput): void {
-    showSnackbar({message: commonStrings.saved});
     reset({...getValues(), clientIds: [], startTime: getEndTime(savedValues)});
   }
 
@@ -67,6 +67,12 @@ export function ScheduleEntryForm({
     handleSubmit,
     async (values, onSaved: (savedValues: ScheduleFormOutput) => void) => {
       await dispatch(saveScheduleForm(values, editedEntry));
+      showSnackbar({
+        message: strings.saved(
+          formatWeekdayList(values.weekdayIndexes),
+          formatStartTime(values),
+        ),
+      });
       onSaved(values);
     },
   );

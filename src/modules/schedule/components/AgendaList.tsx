@@ -10,6 +10,7 @@ import {findNextItem} from '../helpers/buildAgenda';
 import type {AgendaItem, Visit} from '../types';
 import {AgendaRow} from './AgendaRow';
 import {AttendanceSheet} from './AttendanceSheet';
+import {MissedDayButton} from './MissedDayButton';
 
 const COLLAPSED_ROW_COUNT = 8;
 
@@ -25,6 +26,7 @@ export function AgendaList({items, date}: AgendaListProps): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
   const [selectedEntryId, setSelectedEntryId] = useState<string>();
   const selectedItem = items.find(item => item.entry.id === selectedEntryId);
+  const pendingItems = items.filter(item => item.status === 'pending');
   const nextItem = findNextItem(items, date, Date.now());
   const rowCount = isExpanded
     ? items.length
@@ -35,13 +37,11 @@ export function AgendaList({items, date}: AgendaListProps): ReactNode {
     items.length - rowCount,
   );
 
-  function openVisit({sessionId, status}: Visit): void {
+  function openVisit({sessionId}: Visit): void {
     if (sessionId === null) {
       navigation.navigate('DataSheet', undefined, {pop: true});
-    } else if (status === 'attended') {
-      navigation.navigate('SessionSummary', {sessionId});
     } else {
-      navigation.navigate('SessionEdit', {sessionId});
+      navigation.navigate('SessionSummary', {sessionId});
     }
   }
 
@@ -80,6 +80,7 @@ export function AgendaList({items, date}: AgendaListProps): ReactNode {
             onPress={() => setIsExpanded(true)}
           />
         )}
+        {pendingItems.length > 1 && <MissedDayButton items={pendingItems} />}
       </RowList>
       {selectedItem && (
         <AttendanceSheet

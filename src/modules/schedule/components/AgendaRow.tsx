@@ -4,6 +4,7 @@ import {Button} from '@components/Button';
 import {joinDetails} from '@helpers/text';
 import {clinicalTerms} from '@locales/clinicalTerms';
 import {scheduleStrings as strings} from '@locales/schedule';
+import {formatNameInGroup} from '@modules/clients';
 import {describeEntryClients, formatEntryTitle} from '../helpers/entryLabels';
 import {formatStartTime} from '../helpers/entryTimes';
 import type {AgendaItem, AgendaStatus} from '../types';
@@ -25,17 +26,19 @@ interface AgendaRowProps {
 
 /** Says what the status badge cannot: why a client missed, or who differs from the group. */
 function describeExceptions({members, status}: AgendaItem): string {
+  const clients = members.map(member => member.client);
   return joinDetails(
     members.map(({client, visit}) => {
       if (!visit || visit.status === 'in_progress') {
         return null;
       }
+      const name = formatNameInGroup(client, clients);
       if (visit.status === 'attended') {
-        return status === 'pending' && strings.memberSeen(client.firstName);
+        return status === 'pending' && strings.memberSeen(name);
       }
       return members.length === 1
         ? clinicalTerms.attendanceStatuses[visit.status]
-        : status !== 'missed' && strings.memberMissed(client.firstName);
+        : status !== 'missed' && strings.memberMissed(name);
     }),
   );
 }

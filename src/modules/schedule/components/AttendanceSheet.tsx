@@ -6,13 +6,13 @@ import {BottomSheet} from '@components/overlays/BottomSheet';
 import {Row} from '@components/Row';
 import {RowList} from '@components/RowList';
 import {joinDetails} from '@helpers/text';
+import {useIsNarrow} from '@hooks/useIsNarrow';
 import {clinicalTerms} from '@locales/clinicalTerms';
 import {scheduleStrings as strings} from '@locales/schedule';
 import {ClientAvatar, formatClientName, type Client} from '@modules/clients';
 import {MissedSessionSheet, useLogMissedSession} from '@modules/sessions';
 import {formatEntryTitle} from '../helpers/entryLabels';
 import {formatStartTime} from '../helpers/entryTimes';
-import {useIsNarrow} from '../hooks/useIsNarrow';
 import type {AgendaItem, Visit} from '../types';
 
 interface AttendanceSheetProps {

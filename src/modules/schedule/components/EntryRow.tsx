@@ -3,9 +3,9 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '@components/AppText';
 import {ListRow, type ListRowProps} from '@components/ListRow';
 import {joinDetails} from '@helpers/text';
+import {useIsNarrow} from '@hooks/useIsNarrow';
 import {commonStrings} from '@locales/common';
 import {formatStartTime} from '../helpers/entryTimes';
-import {useIsNarrow} from '../hooks/useIsNarrow';
 import type {ScheduleEntry} from '../types';
 
 interface EntryRowProps extends Omit<ListRowProps, 'leading'> {

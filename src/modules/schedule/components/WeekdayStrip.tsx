@@ -2,11 +2,11 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {AppText} from '@components/AppText';
 import {Touchable} from '@components/Touchable';
+import {useIsNarrow} from '@hooks/useIsNarrow';
 import {scheduleStrings as strings} from '@locales/schedule';
 import {createThemedStyles} from '@styles/theme';
 import {radius, sizes, spacing} from '@styles/tokens';
 import {getShortWeekdayName, getWeekdayName} from '../helpers/entryLabels';
-import {useIsNarrow} from '../hooks/useIsNarrow';
 import {WEEKDAY_INDEXES, type ScheduleEntry} from '../types';
 
 /** Seven labels must fit on one line. */

@@ -1,5 +1,10 @@
 import {scheduleStrings as strings} from '@locales/schedule';
-import {formatClientName, type Client} from '@modules/clients';
+import {
+  formatClientName,
+  formatNameInGroup,
+  type Client,
+} from '@modules/clients';
+import {WEEKDAY_INDEXES} from '../types';
 
 export function getWeekdayName(weekdayIndex: number): string {
   return strings.weekdays[weekdayIndex] ?? '';
@@ -13,11 +18,20 @@ export function getShortWeekdayName(
   return getWeekdayName(weekdayIndex).slice(0, letterCount);
 }
 
+/** "Mon, Thu", in display order. */
+export function formatWeekdayList(weekdayIndexes: number[]): string {
+  return WEEKDAY_INDEXES.filter(index => weekdayIndexes.includes(index))
+    .map(index => getShortWeekdayName(index))
+    .join(', ');
+}
+
 /** An individual's full name, or a group's first names. */
 export function formatEntryTitle(clients: Client[]): string {
   return clients
     .map(client =>
-      clients.length === 1 ? formatClientName(client) : client.firstName,
+      clients.length === 1
+        ? formatClientName(client)
+        : formatNameInGroup(client, clients),
     )
     .join(', ');
 }

@@ -7,7 +7,7 @@ import {
 import {useDatabaseQuery, type Query} from '@hooks/useDatabaseQuery';
 import {useAppSelector} from '@hooks/useStore';
 import {selectClientsById} from '@modules/clients';
-import {selectOpenSheet, selectSheetClientIds} from '@modules/dataSheet';
+import {selectOpenSheet, selectSheetMembers} from '@modules/dataSheet';
 import {buildAgenda} from '../helpers/buildAgenda';
 import {
   hasScheduleEntries,
@@ -22,8 +22,9 @@ interface Agenda {
   hasSchedule: boolean;
 }
 
+/** Leaves out a make-up, as `listVisits` does. */
 function useOpenSheetVisits(date: CalendarDate): Visit[] {
-  const clientIds = useAppSelector(selectSheetClientIds);
+  const members = useAppSelector(selectSheetMembers);
   const startedAt = useAppSelector(state => selectOpenSheet(state)?.startedAt);
   const scheduleEntryId = useAppSelector(
     state => selectOpenSheet(state)?.scheduleEntryId ?? null,
@@ -31,15 +32,20 @@ function useOpenSheetVisits(date: CalendarDate): Visit[] {
   return useMemo(
     () =>
       startedAt !== undefined && toCalendarDate(startedAt) === date
-        ? clientIds.map(clientId => ({
-            sessionId: null,
-            clientId,
-            scheduleEntryId,
-            date: startedAt,
-            status: 'in_progress',
-          }))
+        ? members.flatMap(({clientId, makeUpForSessionId}) =>
+            clientId === null ||
+            (makeUpForSessionId !== null && scheduleEntryId === null)
+              ? []
+              : {
+                  sessionId: null,
+                  clientId,
+                  scheduleEntryId,
+                  date: startedAt,
+                  status: 'in_progress',
+                },
+          )
         : [],
-    [clientIds, date, scheduleEntryId, startedAt],
+    [date, members, scheduleEntryId, startedAt],
   );
 }
 
