@@ -109,7 +109,7 @@ export interface TopicMatch {
   excerpt: TextSegment[];
 }
 
-export interface TopicSearchResult {
+interface TopicSearchResult {
   /** The best matches, up to `limit`. */
   matches: TopicMatch[];
   totalCount: number;

@@ -58,6 +58,20 @@ describe('searchTopics', () => {
     expect(findTopicIds('92604')).toEqual([]);
   });
 
+  it('does not correct "aphasia" to "aphonia"', () => {
+    const excerpts = searchTopics('aphasia').matches.map(match =>
+      formatSegments(match.excerpt),
+    );
+
+    expect(excerpts.join()).not.toContain('[aphonia]');
+  });
+
+  it('takes the excerpt from a term that the title lacks', () => {
+    expect(
+      formatSegments(searchTopics('iddsi 4').matches[0]?.excerpt),
+    ).toContain('[4]');
+  });
+
   it('highlights the corrected term in an excerpt without Markdown', () => {
     expect(formatSegments(searchTopics('frontng').matches[0]?.excerpt)).toBe(
       '[Fronting]: cap → tap · 3;6 · 5',

@@ -1,32 +1,26 @@
 import MiniSearch, {type SearchResult} from 'minisearch';
 import type {ReferenceTopic, SearchTopics, TopicMatch} from '../types';
+import {createFuzzyQuery} from './createFuzzyQuery';
 import {createExcerpt, highlightTerms, listTerms} from './highlightTerms';
 import {listPassages} from './listPassages';
 
 const MAX_QUERY_TERM_COUNT = 12;
-const MAX_EDIT_DISTANCE = 2;
 
 interface IndexedTopic {
   topic: ReferenceTopic;
   passages: {text: string; terms: Set<string>}[];
 }
 
-/** Short terms and numbers match exactly, because one edit changes their meaning. */
-function getEditDistance(term: string): number | false {
-  if (term.length < 4 || /\d/.test(term)) {
-    return false;
-  }
-  return term.length < 6 ? 1 : MAX_EDIT_DISTANCE;
-}
-
-/** The first passage with the most matched terms, or else the summary. */
+/** The first passage with the most matched terms that the title lacks, or else the summary. */
 function findBestPassage(
   {topic, passages}: IndexedTopic,
   matchedTerms: string[],
 ): string {
+  const titleTerms = listTerms(topic.title);
+  const bodyTerms = matchedTerms.filter(term => !titleTerms.includes(term));
   let best = {text: topic.summary, matchCount: 0};
   for (const {text, terms} of passages) {
-    const matchCount = matchedTerms.filter(term => terms.has(term)).length;
+    const matchCount = bodyTerms.filter(term => terms.has(term)).length;
     if (matchCount > best.matchCount) {
       best = {text, matchCount};
     }
@@ -74,13 +68,13 @@ export async function createTopicSearch(
   await index.addAllAsync(topics, {chunkSize: 1});
 
   return (query, limit) => {
-    const text = listTerms(query).slice(0, MAX_QUERY_TERM_COUNT).join(' ');
-    const exactResults = index.search(text);
+    const terms = listTerms(query).slice(0, MAX_QUERY_TERM_COUNT);
+    const exactResults = index.search(terms.join(' '));
     // Typo tolerance is a fallback, so "FEES" does not also list "feel".
     const results =
       exactResults.length > 0
         ? exactResults
-        : index.search(text, {fuzzy: getEditDistance});
+        : index.search(createFuzzyQuery(terms));
     const matches = results.slice(0, limit).flatMap(result => {
       const entry = entriesById.get(result.id);
       return entry ? [createMatch(entry, result)] : [];

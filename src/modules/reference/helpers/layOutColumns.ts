@@ -4,7 +4,7 @@ const CHARACTER_WIDTH = 7.8;
 const MAX_GRID_CELL_LENGTH = 40;
 export const COLUMN_GAP = 8;
 
-export interface ColumnLayout {
+interface ColumnLayout {
   flexBasis: number;
   flexGrow: number;
 }
