@@ -15,6 +15,13 @@ export const progressStrings = {
     change === 0
       ? 'No change'
       : `${change > 0 ? '+' : '−'}${formatCount(Math.abs(change), 'point')}`,
+  cueChange: (
+    hasFewerCues: boolean,
+    firstLevel: string,
+    latestLevel: string,
+    date: string,
+  ): string =>
+    `${hasFewerCues ? 'Fewer' : 'More'} cues since ${date}: ${firstLevel} to ${latestLevel}`,
   fromBaseline: 'from baseline',
   since: (date: string): string => `since ${date}`,
   noResults: 'No trials yet',

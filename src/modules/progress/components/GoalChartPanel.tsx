@@ -22,6 +22,7 @@ import {
   listReferenceLines,
 } from '../helpers/accuracyTrend';
 import {AccuracyChangeBadge} from './AccuracyChangeBadge';
+import {CueChangeBadge} from './CueChangeBadge';
 
 const MIN_TITLE_WIDTH = 136;
 const ACCURACY_DOMAIN = [0, 100] as const;
@@ -61,6 +62,7 @@ export const GoalChartPanel = memo(function GoalChartPanelView({
         </View>
         {change && <AccuracyChangeBadge {...change} />}
       </Row>
+      <CueChangeBadge results={results} />
       <TrendChart
         label={strings.chartLabel(label)}
         points={points}
