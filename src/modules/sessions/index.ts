@@ -25,7 +25,6 @@ export * from './hooks/useLogMissedSession';
 export * from './hooks/useNoteDrafts';
 export * from './hooks/useSaveSessionForm';
 export * from './hooks/useSessionFormSource';
-export * from './hooks/useSessionRecord';
 export * from './repository';
 export {saveSessionRecord} from './sessionWrites';
 export * from './thunks';

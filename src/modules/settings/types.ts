@@ -1,5 +1,4 @@
 import {z} from 'zod';
-import {instantSchema} from '@database/fieldSchemas';
 import {lineSchema} from '@helpers/formSchemas';
 
 export const clinicianSchema = z.object({
@@ -7,12 +6,11 @@ export const clinicianSchema = z.object({
   clinicianCredentials: lineSchema,
 });
 
-export const settingsSchema = clinicianSchema.extend({
-  lockEnabled: z.boolean(),
-  lastBackupAt: instantSchema.nullable(),
-});
-
-export type Settings = z.infer<typeof settingsSchema>;
+export interface Settings extends z.infer<typeof clinicianSchema> {
+  lockEnabled: boolean;
+  /** Epoch milliseconds. */
+  lastBackupAt: number | null;
+}
 
 export const DEFAULT_SETTINGS: Settings = {
   clinicianName: '',

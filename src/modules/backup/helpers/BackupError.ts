@@ -1,6 +1,6 @@
 import {backupStrings} from '@locales/backup';
 
-export type BackupFailure = keyof typeof backupStrings.failures;
+type BackupFailure = keyof typeof backupStrings.failures;
 
 /** A failure with its own explanation. `message` never holds backup content. */
 export class BackupError extends Error {

@@ -8,7 +8,7 @@ import {openBackup} from '../helpers/openBackup';
 import type {ProgressListener, VerifiedBackup} from '../types';
 import {useBackupTask, type BackupTask} from './useBackupTask';
 
-export type RestoreStep =
+type RestoreStep =
   | {name: 'choose'}
   | {name: 'password'; document: PickedDocument}
   | {name: 'review'; backup: VerifiedBackup}

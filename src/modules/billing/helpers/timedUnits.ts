@@ -17,7 +17,7 @@ export function countAddOnUnits(minutes: number): number {
     : 1 + Math.floor((minutes - firstAddOnMinute) / ADD_ON_UNIT_MINUTES);
 }
 
-export interface MinuteRange {
+interface MinuteRange {
   minimum: number;
   maximum: number;
 }

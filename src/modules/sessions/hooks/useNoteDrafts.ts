@@ -6,7 +6,7 @@ import {useAppDispatch} from '@hooks/useStore';
 import {commonStrings} from '@locales/common';
 import {saveSessionNotes} from '../thunks';
 
-export interface NoteDraft {
+interface NoteDraft {
   sessionId: string;
   text: string;
   /** Says why `text` is not stored. */
