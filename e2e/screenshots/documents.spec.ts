@@ -1,5 +1,6 @@
 import {
   chooseOption,
+  getButton,
   getField,
   openApp,
   openTab,
@@ -23,6 +24,22 @@ test('SOAP note from a session', async ({page}) => {
   await captureScreen(page, 'soap-sections-end');
   await pressButton(page, 'Generate note');
   await captureScreen(page, 'soap-note');
+});
+
+test('SOAP note that lacks billing minutes', async ({page}) => {
+  await openApp(page, {scenario: 'empty'});
+  await openTab(page, 'Tools');
+  await pressButton(page, /^Data sheet/);
+  await tallyResponses(page, 'Target 1', '++-');
+  await page.clock.fastForward('45:00');
+  await pressButton(page, 'Finish');
+  await pressButton(page, 'Make SOAP note');
+  await pressButton(page, 'Generate note');
+  await captureScreen(page, 'soap-no-minutes');
+  await pressButton(page, /^Billing guide/);
+  await page.getByRole('checkbox', {name: 'Swallowing'}).click();
+  await getButton(page, 'Update note').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'soap-update-minutes');
 });
 
 test('standalone SOAP note', async ({page}) => {

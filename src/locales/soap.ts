@@ -129,6 +129,8 @@ export const soapStrings = {
   editSections: 'Edit sections',
   savedToSession: 'Saved to the session',
   notStored: 'Not stored. Copy or share it.',
+  minutesMissing: 'The SOAP note doesn’t have these minutes',
+  updateNote: 'Update note',
   unsignedTitle: 'Notes are unsigned',
   unsignedMessage: 'Add your name and credentials once.',
   addName: 'Add name',

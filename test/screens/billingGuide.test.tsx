@@ -100,6 +100,46 @@ describe('billing guide', () => {
     expect(screen.getByText(/whole minutes up to 45/)).toBeOnTheScreen();
   });
 
+  it('drops typed minutes that a correction cleared', async () => {
+    await openGuide(['voice']);
+    await typeText('Voice, minutes', '40');
+
+    await pressButton('Edit session');
+    await typeText('Length', '30');
+    await pressButton('Save');
+
+    expect(screen.getByLabelText('Voice, minutes')).toHaveDisplayValue('30');
+  });
+
+  it('updates a SOAP note that was written before the minutes', async () => {
+    await openGuide(['voice'], {
+      soapText: 'Objective:\nTreatment time: 45 minutes for voice.',
+    });
+    await typeText('Voice, minutes', '25');
+
+    await pressButton('Update note');
+
+    expect(
+      screen.getByText('Objective:\nTreatment time: 25 minutes for voice.'),
+    ).toBeOnTheScreen();
+    expect(screen.queryByRole('button', {name: 'Update note'})).toBeNull();
+  });
+
+  it('takes missing minutes on the SOAP note itself', async () => {
+    await openGuide(['language', 'swallowing']);
+    await pressButton('Make SOAP note');
+    await pressButton('Generate note');
+
+    await pressButton(/^Billing guide/);
+    await typeText('Language, minutes', '30');
+    await typeText('Swallowing, minutes', '15');
+    await pressButton('Update note');
+
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue(
+      /Treatment time: 30 minutes for language and 15 minutes for swallowing\./,
+    );
+  });
+
   it('reports a failed save and saves on retry', async () => {
     const {conditions} = await openGuide(['voice']);
     conditions.add('writesFail');

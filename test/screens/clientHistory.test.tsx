@@ -105,6 +105,23 @@ describe('Progress tab', () => {
     expect(screen.getByText('+50 points')).toBeOnTheScreen();
   });
 
+  it('shows fewer cues at the same accuracy as progress', async () => {
+    const earlierRecord = buildSessionRecord(
+      maya,
+      [{goalId: goal.id, correct: 7, incorrect: 3, cueLevel: 'maximal'}],
+      {date: subMonths(NOW, 2).getTime()},
+    );
+
+    await openClientHistory('Progress', {
+      ...setup,
+      sessionRecords: [earlierRecord, buildMonthsAgo(1, 7)],
+    });
+
+    expect(
+      screen.getByText('Fewer cues since Nov 11, 2026: maximal to minimal'),
+    ).toBeOnTheScreen();
+  });
+
   it('measures the change from the first point when there is no baseline', async () => {
     await openClientHistory('Progress', {
       ...setup,
@@ -165,6 +182,17 @@ describe('progress report', () => {
       'Edited',
       'Progress report',
     );
+  });
+
+  it('closes without a question after the edited text was copied', async () => {
+    await openReport();
+    await typeText('Report text', 'Edited');
+    await pressButton('Copy');
+
+    await pressButton('Back');
+
+    expect(screen.queryByLabelText('Report text')).toBeNull();
+    expect(screen.queryByText('Discard your changes?')).toBeNull();
   });
 
   it('keeps edits after a range change until Rewrite is pressed', async () => {

@@ -96,6 +96,28 @@ describe('SOAP note', () => {
     );
   });
 
+  it('keeps the subjective and the plan when a corrected session’s note is regenerated', async () => {
+    await generateSessionNote();
+    await pressButton('Edit sections');
+    await typeText('Subjective', 'Slept poorly.');
+    await chooseOption('Modify');
+    await pressButton('Generate note');
+    await pressButton('Back');
+    await pressButton('Edit session');
+    await typeText('Incorrect, Initial /r/', '1');
+    await typeText('Length', '30');
+    await pressButton('Save');
+
+    await pressButton('Edit SOAP note');
+    await pressButton('Edit sections');
+    await pressButton('Generate note');
+    await pressButton('Replace');
+
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue(
+      /Slept poorly\.[^]*50% accuracy[^]*Modify the plan of treatment\.\s+Dana Whitfield, CCC-SLP$/,
+    );
+  });
+
   it('asks before dropping a standalone note that was not copied', async () => {
     await renderCaseload();
     await openTab('Tools');

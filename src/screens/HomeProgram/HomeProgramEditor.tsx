@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
+import {CopyShareButtons} from '@components/CopyShareButtons';
 import {useConfirmation} from '@components/feedback/FeedbackContext';
 import {IconButton} from '@components/IconButton';
 import {Screen} from '@components/screen/Screen';
@@ -13,7 +14,6 @@ import {
 } from '@locales/homeProgram';
 import {ClientField, formatClientName, type Client} from '@modules/clients';
 import {
-  CopyShareButtons,
   DocumentEditor,
   GenerateButtons,
   HomeProgramFields,

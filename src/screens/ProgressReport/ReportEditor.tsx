@@ -1,16 +1,13 @@
 import {useState, type ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {Banner} from '@components/Banner';
-import {Button} from '@components/Button';
+import {CopyShareButtons} from '@components/CopyShareButtons';
 import {TextField} from '@components/fields/TextField';
-import {Row} from '@components/Row';
 import {Screen} from '@components/screen/Screen';
 import {formatSignature} from '@helpers/formatSignature';
 import {useDiscardPrompt} from '@hooks/useDiscardPrompt';
 import {useAppSelector} from '@hooks/useStore';
-import {useTextExport} from '@hooks/useTextExport';
 import {useToday} from '@hooks/useToday';
-import {commonStrings} from '@locales/common';
 import {progressStrings} from '@locales/progress';
 import {formatClientName, type Client} from '@modules/clients';
 import {selectClientGoals} from '@modules/goals';
@@ -21,7 +18,6 @@ import {
   type ClientHistory,
 } from '@modules/progress';
 import {selectSettings} from '@modules/settings';
-import {layoutStyles} from '@styles/layoutStyles';
 import {typography} from '@styles/tokens';
 
 const strings = progressStrings.report;
@@ -35,17 +31,20 @@ export function ReportEditor({client, history}: ReportEditorProps): ReactNode {
   const today = useToday();
   const goals = useAppSelector(state => selectClientGoals(state, client.id));
   const signature = formatSignature(useAppSelector(selectSettings));
-  const {copyText, shareText} = useTextExport();
   const periodForm = useReportPeriod(client, history, today);
   const [edit, setEdit] = useState<{text: string; originalText: string}>();
-  useDiscardPrompt(edit !== undefined && edit.text !== edit.originalText);
+  const [exportedText, setExportedText] = useState<string>();
+  useDiscardPrompt(
+    edit !== undefined &&
+      edit.text !== edit.originalText &&
+      edit.text !== exportedText,
+  );
 
   const {period} = periodForm;
   const generatedText = period
     ? formatProgressReport({client, goals, history, period, today, signature})
     : '';
   const text = edit?.text ?? generatedText;
-  const isEmpty = text.trim() === '';
 
   return (
     <Screen
@@ -53,23 +52,12 @@ export function ReportEditor({client, history}: ReportEditorProps): ReactNode {
       subtitle={formatClientName(client)}
       layout="form"
       footer={
-        <Row>
-          <Button
-            label={commonStrings.copy}
-            icon="content-copy"
-            variant="tonal"
-            isDisabled={isEmpty}
-            onPress={() => copyText(text)}
-            style={layoutStyles.fill}
-          />
-          <Button
-            label={commonStrings.share}
-            icon="export-variant"
-            isDisabled={isEmpty}
-            onPress={() => shareText(text, strings.title)}
-            style={layoutStyles.fill}
-          />
-        </Row>
+        <CopyShareButtons
+          text={text}
+          title={strings.title}
+          mainAction="share"
+          onExport={() => setExportedText(text)}
+        />
       }>
       <ReportPeriodFields {...periodForm} />
       {period && edit && edit.originalText !== generatedText && (

@@ -3,10 +3,9 @@ import type {ReactNode} from 'react';
 import {Keyboard} from 'react-native';
 import {useKeyboardState} from 'react-native-keyboard-controller';
 import {Button} from '@components/Button';
-import {Row} from '@components/Row';
+import {CopyShareButtons} from '@components/CopyShareButtons';
 import {formatSignature} from '@helpers/formatSignature';
 import {useAppSelector} from '@hooks/useStore';
-import {useTextExport} from '@hooks/useTextExport';
 import {commonStrings} from '@locales/common';
 import {sessionStrings} from '@locales/sessions';
 import {useClient} from '@modules/clients';
@@ -16,7 +15,6 @@ import {
   type SessionRecord,
 } from '@modules/sessions';
 import {selectSettings} from '@modules/settings';
-import {layoutStyles} from '@styles/layoutStyles';
 
 const strings = sessionStrings.summary;
 
@@ -25,7 +23,6 @@ export function SummaryActions({record}: {record: SessionRecord}): ReactNode {
   const {session} = record;
   const client = useClient(session.clientId);
   const signature = formatSignature(useAppSelector(selectSettings));
-  const {copyText, shareText} = useTextExport();
   const text = formatSessionText(record, client, signature);
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
 
@@ -42,22 +39,11 @@ export function SummaryActions({record}: {record: SessionRecord}): ReactNode {
   }
   return (
     <>
-      <Row>
-        <Button
-          label={commonStrings.copy}
-          icon="content-copy"
-          variant="tonal"
-          onPress={() => copyText(text)}
-          style={layoutStyles.fill}
-        />
-        <Button
-          label={strings.export}
-          icon="export-variant"
-          variant="tonal"
-          onPress={() => shareText(text, strings.title)}
-          style={layoutStyles.fill}
-        />
-      </Row>
+      <CopyShareButtons
+        text={text}
+        title={strings.title}
+        shareLabel={strings.export}
+      />
       {isAttended(session) && (
         <Button
           label={session.soapText ? strings.editSoapNote : strings.makeSoapNote}

@@ -1,7 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
+import {useAsyncAction} from '@hooks/useAsyncAction';
+import {useAppDispatch} from '@hooks/useStore';
 import {BillingGuidePanel} from '@modules/billing';
 import {useStartSession} from '@modules/dataSheet';
+import {saveSoapText, TreatmentTimeBanner} from '@modules/documents';
 import {
   AssignClientBanner,
   isAttended,
@@ -28,9 +31,13 @@ export function SummaryContent({
   onOpenSession,
 }: SummaryContentProps): ReactNode {
   const navigation = useNavigation();
+  const dispatch = useAppDispatch();
   const startSession = useStartSession();
   const {session, targets} = record;
   const {id: sessionId, clientId} = session;
+  const saveSoapAction = useAsyncAction((text: string) =>
+    dispatch(saveSoapText(sessionId, text)),
+  );
   return (
     <>
       <SessionIdentityPanel
@@ -68,8 +75,13 @@ export function SummaryContent({
         errorMessage={noteErrorMessage}
         onChange={onChangeNote}
       />
-      {session.soapText ? <SoapTextPanel soapText={session.soapText} /> : null}
       <BillingGuidePanel record={record} />
+      <TreatmentTimeBanner
+        record={record}
+        noteText={session.soapText}
+        onChangeText={saveSoapAction.run}
+      />
+      {session.soapText ? <SoapTextPanel soapText={session.soapText} /> : null}
     </>
   );
 }

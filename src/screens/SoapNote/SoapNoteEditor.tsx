@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactNode} from 'react';
 import {Banner} from '@components/Banner';
+import {CopyShareButtons} from '@components/CopyShareButtons';
 import {
   useConfirmation,
   useSnackbar,
@@ -18,8 +19,6 @@ import {commonStrings} from '@locales/common';
 import {soapStrings as strings} from '@locales/soap';
 import {ClientField, formatClientName, useClient} from '@modules/clients';
 import {
-  CopyShareButtons,
-  DocumentEditor,
   formatSoapNote,
   GenerateButtons,
   saveSoapText,
@@ -30,6 +29,7 @@ import {
   type SoapSource,
 } from '@modules/documents';
 import {selectSettings} from '@modules/settings';
+import {GeneratedNote} from './GeneratedNote';
 
 interface SoapNoteEditorProps {
   /** Null for a note without a session, which is not stored. */
@@ -50,7 +50,7 @@ export function SoapNoteEditor({
   const client = useClient(clientId);
   const signature = formatSignature(useAppSelector(selectSettings));
   const session = source?.record.session;
-  const form = useSoapForm(source, client);
+  const form = useSoapForm(source, client, signature);
   const [exportedText, setExportedText] = useState<string | null>(null);
   const note = useGeneratedDocument({
     storedText: session?.soapText ?? null,
@@ -107,16 +107,7 @@ export function SoapNoteEditor({
             onExport={() => setExportedText(note.text)}
           />
         }>
-        <DocumentEditor
-          document={note}
-          label={strings.noteField}
-          editFormLabel={strings.editSections}
-          storageBadge={
-            session
-              ? {label: strings.savedToSession, tone: 'success', icon: 'check'}
-              : {label: strings.notStored, tone: 'warning'}
-          }
-        />
+        <GeneratedNote note={note} record={source?.record} />
       </Screen>
     );
   }

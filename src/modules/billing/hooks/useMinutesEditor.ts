@@ -1,4 +1,5 @@
-import {useRef, useState} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {useDatabase} from '@database/DatabaseContext';
 import {toWholeMinutes} from '@helpers/dateFormats';
 import {useAppSelector} from '@hooks/useStore';
@@ -53,12 +54,24 @@ function createInitialInput(
 /** Saves each valid edit of the session's minutes by area as it is made. */
 export function useMinutesEditor(record: SessionRecord): MinutesEditor {
   const {session} = record;
+  const navigation = useNavigation();
   const database = useDatabase();
   const goalsById = useAppSelector(selectGoalsById);
   const [editedInput, setEditedInput] = useState<MinutesInput>();
   const [hasSaveFailed, setHasSaveFailed] = useState(false);
   // Typing an invalid "45" passes through a valid "4", which must not stay saved.
   const minutesBeforeTyping = useRef(session.minutesByDisorderArea);
+
+  // Another screen may change the stored minutes, so only an unsaved edit outlives the focus.
+  const dropSavedInput = useEffectEvent(() => {
+    if (!hasSaveFailed) {
+      setEditedInput(undefined);
+    }
+  });
+  useEffect(
+    () => navigation.addListener('blur', () => dropSavedInput()),
+    [navigation],
+  );
 
   const input = editedInput ?? createInitialInput(record, goalsById);
   const sessionMinutes = toWholeMinutes(session.durationSec);
@@ -85,6 +98,7 @@ export function useMinutesEditor(record: SessionRecord): MinutesEditor {
   }
 
   function toggleArea(area: DisorderArea): void {
+    minutesBeforeTyping.current = session.minutesByDisorderArea;
     const {[area]: text, ...otherInput} = input;
     const isOnlyArea = Object.keys(otherInput).length === 0;
     minutesBeforeTyping.current = applyInput(

@@ -52,6 +52,7 @@ export function useGeneratedDocument({
     async confirmReplacement(generatedText) {
       const wouldLoseEdits =
         text !== null &&
+        text.trim() !== '' &&
         text !== lastGeneratedText.current &&
         text !== generatedText;
       return !wouldLoseEdits || requestConfirmation(replacePrompt);

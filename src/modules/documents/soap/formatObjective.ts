@@ -39,7 +39,7 @@ function listResultLines(
   });
 }
 
-function formatTreatmentTime(
+export function formatTreatmentTime(
   record: SessionRecord,
   goalsById: Record<string, Goal>,
 ): string {

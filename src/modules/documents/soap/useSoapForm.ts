@@ -8,6 +8,7 @@ import type {Client} from '@modules/clients';
 import {selectClientGoals, selectGoalsById} from '@modules/goals';
 import {formatObjective} from './formatObjective';
 import {getSubjectName} from './formatSoapNote';
+import {restoreFormValues} from './savedNote';
 import {
   createSoapSchema,
   type SoapFields,
@@ -18,10 +19,11 @@ import type {SoapSource} from './useSoapSource';
 
 export type SoapForm = UseFormReturn<SoapFormValues, unknown, SoapFields>;
 
-/** Prefills the date, the objective and the assessment from `source`. */
+/** Prefills the date, the objective and the assessment from `source`, and the rest from its saved note. */
 export function useSoapForm(
   source: SoapSource | null,
   client: Client | undefined,
+  signature: string,
 ): SoapForm {
   const today = useToday();
   const goalsById = useAppSelector(selectGoalsById);
@@ -36,19 +38,22 @@ export function useSoapForm(
         goals,
         source.resultsByGoalId,
       );
-    return {
+    const name = getSubjectName(client);
+    const values: SoapFormValues = {
       date: formatTypedDate(date),
       phrases: [],
       subjective: '',
-      objective: source
-        ? formatObjective(source.record, goalsById, getSubjectName(client))
-        : '',
+      objective: source ? formatObjective(source.record, goalsById, name) : '',
       progressStatement: suggestion?.statement ?? null,
       assessment: suggestion?.evidence ?? '',
       planChoice: null,
       plan: '',
     };
-  }, [client, date, goals, goalsById, source]);
+    const noteText = source?.record.session.soapText;
+    return noteText
+      ? restoreFormValues(values, noteText, name, signature)
+      : values;
+  }, [client, date, goals, goalsById, signature, source]);
 
   return useForm({
     defaultValues,

@@ -1,14 +1,17 @@
 import type {ReactNode} from 'react';
-import {Button} from '@components/Button';
-import {Row} from '@components/Row';
 import {useTextExport} from '@hooks/useTextExport';
 import {commonStrings} from '@locales/common';
 import {layoutStyles} from '@styles/layoutStyles';
+import {Button} from './Button';
+import {Row} from './Row';
 
 interface CopyShareButtonsProps {
   text: string;
+  /** The title of the share sheet. */
   title: string;
-  mainAction: 'copy' | 'share';
+  /** Drawn filled and last. Omit it when the screen has another main action. */
+  mainAction?: 'copy' | 'share';
+  shareLabel?: string;
   onExport?: () => void;
 }
 
@@ -16,6 +19,7 @@ export function CopyShareButtons({
   text,
   title,
   mainAction,
+  shareLabel = commonStrings.share,
   onExport,
 }: CopyShareButtonsProps): ReactNode {
   const {copyText, shareText} = useTextExport();
@@ -26,7 +30,7 @@ export function CopyShareButtons({
       exportText: () => copyText(text),
     },
     share: {
-      label: commonStrings.share,
+      label: shareLabel,
       icon: 'export-variant',
       exportText: () => shareText(text, title),
     },
