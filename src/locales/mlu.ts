@@ -50,7 +50,7 @@ export const mluStrings = {
     emptyMessage:
       'Type what the child said and press return, or paste a transcript with one utterance on each line.',
     rules:
-      'Counts are suggested by the SALT rules. Put false starts in (parentheses), and type xxx for unclear speech.',
+      'Counts are suggested by the SALT rules. Put false starts in (parentheses), and type xxx for unclear speech. From a pasted transcript with speaker codes, only the child’s lines (C: or CHI:) are added.',
     edited: 'Edited',
     leftOut: 'Left out',
     leftOutUnintelligible: 'Left out: unintelligible',

@@ -1,4 +1,5 @@
 import type {ReactNode} from 'react';
+import {useWindowDimensions} from 'react-native';
 import {Screen} from '@components/screen/Screen';
 import {toCalendarDate} from '@helpers/calendarDate';
 import {formatFullDate} from '@helpers/dateFormats';
@@ -22,6 +23,9 @@ import {
   type OpenDraft,
 } from '@modules/samples';
 
+/** Below this window width, at a font scale of 1, the full title does not fit beside Save. */
+const MIN_FULL_TITLE_WIDTH = 350;
+
 interface MluEditorProps extends OpenDraft<MluDraft> {
   analyzeUtterance: AnalyzeUtterance;
   onResume: (clientId: string) => void;
@@ -42,11 +46,15 @@ export function MluEditor({
     draftStore,
     state => state.isEdit && state.changeCount > 0,
   );
+  const {width, fontScale} = useWindowDimensions();
+  const fullTitle = draft.isEdit ? mluStrings.menu.title : mluStrings.title;
   const editorProps = {draftStore, analyzeUtterance};
   return (
     <Screen
       layout="fixed"
-      title={draft.isEdit ? mluStrings.menu.title : mluStrings.title}
+      title={
+        width < MIN_FULL_TITLE_WIDTH * fontScale ? mluStrings.mlu : fullTitle
+      }
       subtitle={joinDetails([
         (draft.isEdit || toCalendarDate(date) !== today) &&
           formatFullDate(date),

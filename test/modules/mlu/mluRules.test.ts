@@ -77,3 +77,12 @@ describe('parseEntry', () => {
     expect(parseEntry('dog', 1000).errorMessage).toMatch(/1,000 utterances/);
   });
 });
+
+it.each([
+  ['colon codes', 'E: what happened?\nC: he fell\nMom: oh no\nc: I sad'],
+  ['CHAT', '@Begin\n*CHI:\the fell\n%mor:\tpro|he\n*MOT:\toh\n*CHI:\tI sad'],
+  ['SALT', '$ Child, Examiner\nE what happened?\nC he fell\nC I sad'],
+  ['no codes', 'he fell\nI sad'],
+])('keeps only the child’s lines of a transcript with %s', (_format, text) => {
+  expect(parseEntry(text, 0).lines).toEqual(['he fell', 'I sad']);
+});

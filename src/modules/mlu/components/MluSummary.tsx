@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {AppText} from '@components/AppText';
 import {TextField} from '@components/fields/TextField';
 import {Figure} from '@components/Figure';
@@ -24,12 +24,15 @@ import {
 } from '../helpers/mluDraft';
 import {NormComparison} from './NormComparison';
 
+const CLIENT_FIELD_WIDTH = 170;
+
 /** The client and age fields, above the MLU and its position on the norm. */
 export function MluSummary({
   draftStore,
 }: {
   draftStore: MluDraftStore;
 }): ReactNode {
+  const {fontScale} = useWindowDimensions();
   const client = useClient(useStoreValue(draftStore, draft => draft.clientId));
   const ageText = useStoreValue(draftStore, draft => getAgeText(draft, client));
   const utterances = useStoreValue(draftStore, draft => draft.utterances);
@@ -47,7 +50,10 @@ export function MluSummary({
         <ClientField
           clientId={client?.id}
           onChange={changeClient}
-          style={styles.clientField}
+          style={[
+            styles.clientField,
+            {flexBasis: CLIENT_FIELD_WIDTH * fontScale},
+          ]}
         />
         <TextField
           label={strings.age}
@@ -95,6 +101,6 @@ export function MluSummary({
 const styles = StyleSheet.create({
   summary: {gap: spacing.md},
   fields: {alignItems: 'flex-start'},
-  clientField: {flexGrow: 8, flexBasis: 170},
+  clientField: {flexGrow: 8, flexShrink: 1},
   ageField: {flexGrow: 1, flexBasis: 104},
 });

@@ -1,11 +1,13 @@
 import type {ReactNode} from 'react';
 import {useSnackbar} from '@components/feedback/FeedbackContext';
 import {mluStrings} from '@locales/mlu';
+import {useClient} from '@modules/clients';
 import {SaveSampleButton, useStoreValue} from '@modules/samples';
 import {calculateMlu} from '../helpers/calculateMlu';
 import {
   addUtterances,
   ageMonthsSchema,
+  getAgeText,
   saveMluDraft,
   type MluDraftStore,
 } from '../helpers/mluDraft';
@@ -24,6 +26,7 @@ export function SaveMluButton({
 }: SaveMluButtonProps): ReactNode {
   const showSnackbar = useSnackbar();
   const clientId = useStoreValue(draftStore, draft => draft.clientId);
+  const client = useClient(clientId);
   const hasMlu = useStoreValue(
     draftStore,
     draft => calculateMlu(draft.utterances).mlu !== null,
@@ -31,10 +34,10 @@ export function SaveMluButton({
 
   /** Adds the utterance that is still in the entry field. */
   function prepareDraft(): boolean {
-    const {ageText, entryText} = draftStore.getState();
+    const draft = draftStore.getState();
     const isValid =
-      ageMonthsSchema.safeParse(ageText ?? '').success &&
-      addUtterances(draftStore, entryText, analyzeUtterance);
+      ageMonthsSchema.safeParse(getAgeText(draft, client)).success &&
+      addUtterances(draftStore, draft.entryText, analyzeUtterance);
     if (!isValid) {
       showSnackbar({message: mluStrings.fixBeforeSave});
     }
@@ -47,8 +50,8 @@ export function SaveMluButton({
       isCompact
       isDisabled={!hasMlu}
       onBeforeSave={prepareDraft}
-      onSave={async client => {
-        await saveMluDraft(draftStore, client);
+      onSave={async owner => {
+        await saveMluDraft(draftStore, owner);
         onSaved();
       }}
     />

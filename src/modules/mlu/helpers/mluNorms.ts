@@ -4,7 +4,7 @@ import {roundQuotient} from '@helpers/numbers';
 export type NormPosition = 'below' | 'within' | 'above';
 
 /** The mean ± 1 SD, to the two decimals that are shown and compared. */
-export interface MluNorm {
+interface MluNorm {
   mean: number;
   minimum: number;
   maximum: number;

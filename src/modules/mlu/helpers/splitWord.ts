@@ -2,6 +2,7 @@ import lexicon from '@assets/lexicon.json';
 import {createWordSet} from '@helpers/createWordSet';
 import {
   BARE_CONTRACTION_PATTERN,
+  BARE_PROGRESSIVE_PATTERN,
   DETERMINERS,
   IRREGULAR_NOUNS,
   IRREGULAR_VERBS,
@@ -81,6 +82,10 @@ function findStem(word: string, suffix: Suffix): string | undefined {
 }
 
 function splitInflection(word: string): string[] {
+  // Underscores join a name of several words.
+  if (word.includes('_')) {
+    return [word];
+  }
   const headIndex = word.lastIndexOf('-') + 1;
   const head = word.slice(headIndex);
   const suffix = SUFFIX_PATTERN.exec(head)?.[1] as Suffix | undefined;
@@ -88,7 +93,14 @@ function splitInflection(word: string): string[] {
   return stem ? [word.slice(0, headIndex) + stem, suffix] : [word];
 }
 
-function restoreSpelling(word: string): string {
+function restoreSpelling(word: string, previousWord: string): string {
+  // The verb "lets" has a subject before it.
+  if (word === 'lets' && !previousWord) {
+    return "let's";
+  }
+  if (BARE_PROGRESSIVE_PATTERN.test(word)) {
+    return `${word}g`;
+  }
   const [, ...groups] = BARE_CONTRACTION_PATTERN.exec(word) ?? [];
   const [host, clitic] = groups.filter(Boolean);
   if (host) {
@@ -99,7 +111,7 @@ function restoreSpelling(word: string): string {
 
 /** Splits a lower-case word into its morphemes: "jumped" gives jump and ed. */
 export function splitWord(typedWord: string, previousWord = ''): string[] {
-  const word = restoreSpelling(typedWord);
+  const word = restoreSpelling(typedWord, previousWord);
   if (
     UNANALYZED_CONTRACTIONS.has(word) ||
     (NOUNS_IN_ING.has(word) && DETERMINERS.has(previousWord))

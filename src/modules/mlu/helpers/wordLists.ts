@@ -1,7 +1,7 @@
 import {createWordSet} from '@helpers/createWordSet';
 
 /** Transcription marks for speech that was not understood. */
-export const UNINTELLIGIBLE_PATTERN = /^(x{2,}|y{3}|unintelligible|inaudible)$/;
+export const UNINTELLIGIBLE_PATTERN = /^(x+|y{3}|unintelligible|inaudible)$/;
 
 /** Repeated for emphasis, so that every occurrence counts. */
 export const EMPHASIS_WORDS = createWordSet('no yes yeah very really');
@@ -16,7 +16,7 @@ export const UNINFLECTED_WORDS = createWordSet(`
   scissors pliers tongs tweezers binoculars goggles sunglasses glasses
   news series species gymnastics mathematics measles lens gas bus canvas
   christmas texas thomas james lucas nicholas marcus charles chris carlos
-  oops whoops woops yikes thanks
+  mrs oops whoops woops yikes thanks
   bed red fed led shed sled wed bled fled sped bred need seed weed feed speed
   bleed greed breed indeed hundred naked wicked sacred ted ned fred jared
   tired bored
@@ -53,3 +53,7 @@ export const UNANALYZED_CONTRACTIONS = createWordSet("don't won't ain't let's");
 /** Contractions that are not another word when typed without the apostrophe. */
 export const BARE_CONTRACTION_PATTERN =
   /^(?:(do|does|did|is|are|was|were|has|have|had|could|would|should|ca|wo|ai)(nt)|(he|she|that|what|there|here|where|who)(s)|(i)(m|ve)|(you|they)(re|ve|ll))$/;
+
+/** Progressives that are not another word when typed without the g and the apostrophe. */
+export const BARE_PROGRESSIVE_PATTERN =
+  /^(go|do|com|gett|eat|runn|mak|tak|sitt|sleep|play|look|try|cry|jump|walk|talk)in$/;
