@@ -1,5 +1,6 @@
 import {useEffect, type ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
+import {Button} from '@components/Button';
 import {Row} from '@components/Row';
 import {Screen} from '@components/screen/Screen';
 import {ddkStrings} from '@locales/ddk';
@@ -23,6 +24,7 @@ import {
   useStoreValue,
   type DraftKind,
 } from '@modules/samples';
+import {layoutStyles} from '@styles/layoutStyles';
 
 interface DdkFormProps {
   draftKind: DraftKind<DdkDraft>;
@@ -43,6 +45,7 @@ export function DdkForm({
   const store = useDraftStore(draftKind, initialDraft);
   const draft = useStoreValue(store, state => state);
   const tapCounter = useTapCounter(store);
+  const {isRunning} = tapCounter.stopwatch;
   const client = useClient(draft.clientId);
   const measurement = parseMeasurement(draft);
   useEffect(() => onDraftChange(draft), [draft, onDraftChange]);
@@ -67,10 +70,20 @@ export function DdkForm({
       layout="form"
       footer={
         <Row isSpaceBetween>
-          <DdkRateFigure measurement={measurement} />
+          {/* Stop replaces the rate and not Save, so that a double tap does not save. */}
+          {isRunning ? (
+            <Button
+              label={ddkStrings.tapping.stop}
+              variant="tonal"
+              onPress={tapCounter.stop}
+              style={layoutStyles.fill}
+            />
+          ) : (
+            <DdkRateFigure measurement={measurement} />
+          )}
           <SaveSampleButton
             clientId={draft.clientId}
-            isDisabled={measurement === null || tapCounter.stopwatch.isRunning}
+            isDisabled={measurement === null || isRunning}
             onSave={saveResult}
             style={styles.saveButton}
           />

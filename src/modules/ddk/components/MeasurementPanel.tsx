@@ -64,25 +64,34 @@ export function MeasurementPanel({
           />
         </Row>
       )}
-      <Row>
+      {isRunning ? (
         <Button
-          label={isRunning ? strings.tapping.stop : strings.tapping.start}
-          icon={isRunning ? 'stop' : 'play'}
-          variant="tonal"
-          onPress={isRunning ? tapCounter.stop : tapCounter.start}
-          style={layoutStyles.fill}
+          label={strings.tapping.undo}
+          icon="undo"
+          variant="text"
+          isCompact
+          isDisabled={!draft.countText}
+          onPress={tapCounter.removeTap}
         />
-        <IconButton
-          icon={isRunning ? 'undo' : 'eraser'}
-          label={isRunning ? strings.tapping.undo : strings.clear}
-          variant="subtle"
-          isLarge
-          isDisabled={!draft.countText && !draft.secondsText}
-          onPress={
-            isRunning ? tapCounter.removeTap : () => onChange(EMPTY_MEASUREMENT)
-          }
-        />
-      </Row>
+      ) : (
+        <Row>
+          <Button
+            label={strings.tapping.start}
+            icon="play"
+            variant="tonal"
+            onPress={tapCounter.start}
+            style={layoutStyles.fill}
+          />
+          <IconButton
+            icon="eraser"
+            label={strings.clear}
+            variant="subtle"
+            isLarge
+            isDisabled={!draft.countText && !draft.secondsText}
+            onPress={() => onChange(EMPTY_MEASUREMENT)}
+          />
+        </Row>
+      )}
     </Panel>
   );
 }
