@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
 import {FAKE_TRANSCRIPTION} from '../fakes/createFakeTranscriber';
 import {buildClient} from '../support/factories';
 import {
@@ -158,6 +159,27 @@ it('keeps the recording when the screen is closed, and across a relaunch', async
   await advanceTime(2000);
 
   expect(screen.getByText('0:02')).toBeOnTheScreen();
+});
+
+it('counts the words of a recording that was ended by leaving the screen', async () => {
+  await openCounter();
+  await recordFor(5000);
+  await pressButton('Back');
+
+  await pressButton('Fluency Counter');
+
+  expect(getWordCountField()).toHaveDisplayValue('7');
+});
+
+it('announces a failed recognition to screen readers', async () => {
+  const device = await openCounter();
+  device.conditions.add('transcriptionFails');
+  await recordFor(5000);
+  await pressButton('Stop recording');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    MANUAL_ENTRY_MESSAGE,
+  );
 });
 
 it('reports and deletes a recording that a kill left unfinalized', async () => {

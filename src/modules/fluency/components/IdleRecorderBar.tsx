@@ -4,6 +4,7 @@ import {AppText} from '@components/AppText';
 import {Button} from '@components/Button';
 import {Icon} from '@components/Icon';
 import {Touchable} from '@components/Touchable';
+import {useAnnouncement} from '@hooks/useAnnouncement';
 import {useAsyncAction} from '@hooks/useAsyncAction';
 import {commonStrings} from '@locales/common';
 import {fluencyStrings} from '@locales/fluency';
@@ -30,6 +31,7 @@ export function IdleRecorderBar({
     await permissions.openSettings();
     recording.dismissDenial();
   }, strings.settingsFailed);
+  useAnnouncement(isDenied ? strings.deniedTitle : null);
   const background = isDenied ? colors.warningContainer : colors.errorContainer;
 
   return (
@@ -45,7 +47,7 @@ export function IdleRecorderBar({
             color={isDenied ? 'warning' : 'error'}
           />
         </View>
-        <View aria-live="polite" style={layoutStyles.fill}>
+        <View style={layoutStyles.fill}>
           <AppText variant={isDenied ? 'label' : 'rowTitle'}>
             {isDenied ? strings.deniedTitle : strings.record}
           </AppText>

@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
-import {View} from 'react-native';
 import {Banner} from '@components/Banner';
+import {useAnnouncement} from '@hooks/useAnnouncement';
 import {commonStrings} from '@locales/common';
 import {fluencyStrings} from '@locales/fluency';
 import {useStoreValue} from '@modules/samples';
@@ -19,6 +19,9 @@ export function RecordingNoticeBanner({
     transcription,
     state => state.status === 'unavailable',
   );
+  const title = notice ? strings.notices[notice] : undefined;
+  const message = isUnavailable ? strings.transcriptionUnavailable : undefined;
+  useAnnouncement([title, message].filter(Boolean).join(' '));
   if (!notice && !isUnavailable) {
     return null;
   }
@@ -31,13 +34,11 @@ export function RecordingNoticeBanner({
   }
 
   return (
-    <View role="alert" aria-live="assertive">
-      <Banner
-        tone="warning"
-        title={notice ? strings.notices[notice] : undefined}
-        message={isUnavailable ? strings.transcriptionUnavailable : undefined}
-        action={{label: commonStrings.dismiss, onPress: dismissNotices}}
-      />
-    </View>
+    <Banner
+      tone="warning"
+      title={title}
+      message={message}
+      action={{label: commonStrings.dismiss, onPress: dismissNotices}}
+    />
   );
 }

@@ -10,7 +10,7 @@ interface PlaybackState {
 }
 
 /** No method rejects: a failure calls `onFailure`. */
-export interface PlaybackController extends ReadableStore<PlaybackState> {
+interface PlaybackController extends ReadableStore<PlaybackState> {
   togglePlayback(): Promise<void>;
   seek(positionMs: number): Promise<void>;
   /** Frees the player and keeps the position. */

@@ -9,7 +9,7 @@ export const LEVEL_HISTORY_LENGTH = 32;
 /** The recorder has no interruption event; its progress callbacks just stop. */
 const PROGRESS_TIMEOUT_MS = 2000;
 
-export type RecordingNotice =
+type RecordingNotice =
   'limitReached' | 'interrupted' | 'leftScreen' | 'lost' | 'failed';
 
 interface RecordingState {

@@ -55,6 +55,12 @@ export function useFluencyCounter(draft: FluencyDraft): FluencyCounter {
 
   useEffect(() => {
     counter.recording.deleteUnfinalizedRecording();
+    // Leaving the screen cancels the transcription, so a resumed draft can lack its word count.
+    const {recording, wordCountText, transcript} =
+      counter.draftStore.getState();
+    if (recording?.durationMs && !wordCountText && transcript === null) {
+      counter.transcription.start();
+    }
   }, [counter]);
 
   useEffect(() => {
