@@ -19,6 +19,7 @@ async function openTimers(page: Page, options?: Parameters<typeof openApp>[1]) {
 
 test('countdown', async ({page}) => {
   await openTimers(page);
+  await expect(getButton(page, 'Start countdown')).toBeInViewport();
   await captureScreen(page, 'timers-idle');
   await pressButton(page, 'Start countdown');
   await page.clock.fastForward('01:36');
@@ -67,6 +68,12 @@ test('custom duration and presets', async ({page}) => {
 test('notifications denied', async ({page}) => {
   await openTimers(page, {conditions: ['notificationsDenied']});
   await pressButton(page, 'Start countdown');
+  await expect(
+    getButton(
+      page,
+      /^(Check alerts|Timer needs attention|Turn on in settings)$/,
+    ).first(),
+  ).toBeInViewport();
   await captureScreen(page, 'timers-notifications-denied');
   await pressButton(page, 'Full screen');
   await pressButton(page, 'Timer needs attention');
@@ -91,7 +98,7 @@ test('standalone session timer', async ({page}) => {
 
 test('countdown card and pills of an open sheet', async ({page}) => {
   await openApp(page);
-  await startClientSession(page, 'Maya Reyes');
+  await startClientSession(page, 'Amara Okafor');
   await pressButton(page, 'Countdown');
   await captureScreen(page, 'countdown-card-idle');
   await pressButton(page, 'Start countdown');
@@ -119,6 +126,7 @@ test('DDK calculator', async ({page}) => {
     await page.clock.fastForward(200);
     await pressButton(page, 'Tap for each syllable');
   }
+  await expect(getButton(page, 'Stop timer')).toBeInViewport({ratio: 1});
   await captureScreen(page, 'ddk-tapping');
   await pressButton(page, 'Stop timer');
   await chooseOption(page, 'SMR /pətəkə/');

@@ -97,6 +97,7 @@ export const countdownStrings = {
   },
   notificationBody: 'Your countdown has ended.',
   problemTitle: 'Timer needs attention',
+  checkAlerts: 'Check alerts',
   notificationProblems: {
     permissionDenied: {
       title: 'No alert while locked',

@@ -182,6 +182,15 @@ it('keeps the screen awake only in full screen', async () => {
   expect(services.keepAwake.deactivate).toHaveBeenCalledTimes(1);
 });
 
+it('keeps the screen awake while it runs with notifications denied', async () => {
+  const {services} = await startCountdown(5, 0, 'notificationsDenied');
+  expect(services.keepAwake.activate).toHaveBeenCalledTimes(1);
+
+  await pressButton('Pause countdown');
+
+  expect(services.keepAwake.deactivate).toHaveBeenCalledTimes(1);
+});
+
 it('keeps running and says so when the write fails', async () => {
   const {services} = await startCountdown(5, 0, 'writesFail');
 

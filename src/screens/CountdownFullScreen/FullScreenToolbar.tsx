@@ -1,15 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '@components/Button';
 import {IconButton} from '@components/IconButton';
-import {BottomSheet} from '@components/overlays/BottomSheet';
 import {Row} from '@components/Row';
-import {useAppSelector} from '@hooks/useStore';
 import {countdownStrings as strings} from '@locales/timers';
 import {
-  CountdownNotice,
-  selectHasTimerProblem,
+  CountdownProblemButton,
   useCountdown,
   useCountdownSound,
 } from '@modules/timers';
@@ -20,8 +17,6 @@ export function FullScreenToolbar(): ReactNode {
   const navigation = useNavigation();
   const {countdown, stop} = useCountdown();
   const {hasSound, setHasSound} = useCountdownSound();
-  const hasProblem = useAppSelector(selectHasTimerProblem);
-  const [isNoticeOpen, setIsNoticeOpen] = useState(false);
   return (
     <Row style={styles.toolbar}>
       <IconButton
@@ -33,26 +28,12 @@ export function FullScreenToolbar(): ReactNode {
       {(countdown.status === 'running' || countdown.status === 'paused') && (
         <Button {...strings.stop} variant="text" isCompact onPress={stop} />
       )}
-      {hasProblem && (
-        <IconButton
-          icon="bell-alert-outline"
-          label={strings.problemTitle}
-          variant="destructiveTonal"
-          onPress={() => setIsNoticeOpen(true)}
-        />
-      )}
+      <CountdownProblemButton />
       <IconButton
         icon={hasSound ? 'volume-high' : 'vibrate'}
         label={hasSound ? strings.sound.turnOff : strings.sound.turnOn}
         onPress={() => setHasSound(!hasSound)}
       />
-      {hasProblem && isNoticeOpen && (
-        <BottomSheet
-          title={strings.problemTitle}
-          onDismiss={() => setIsNoticeOpen(false)}>
-          <CountdownNotice />
-        </BottomSheet>
-      )}
     </Row>
   );
 }

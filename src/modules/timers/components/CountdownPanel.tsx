@@ -5,28 +5,53 @@ import {AppText} from '@components/AppText';
 import {Button} from '@components/Button';
 import {IconButton} from '@components/IconButton';
 import {Panel} from '@components/Panel';
+import {useScreenAwake} from '@hooks/useScreenAwake';
+import {useAppSelector} from '@hooks/useStore';
 import {countdownStrings as strings} from '@locales/timers';
 import {spacing} from '@styles/tokens';
 import {describeCountdown} from '../helpers/describeCountdown';
 import {formatDuration, HOUR_MS} from '../helpers/duration';
 import {useCountdown} from '../hooks/useCountdown';
+import {useIsShortWindow} from '../hooks/useIsShortWindow';
+import {selectTimers} from '../slice';
 import {CountdownButtons} from './CountdownButtons';
 import {CountdownDigits} from './CountdownDigits';
 import {PresetChips} from './PresetChips';
 import {ProgressOutline} from './ProgressOutline';
 
-const RING_DIAMETER = 232;
-const CAPTION_PROPS = {
-  variant: 'bodySmall',
-  color: 'onSurfaceVariant',
-  maxFontSizeMultiplier: 1.25,
+const LARGE_RING = {
+  diameter: 232,
+  strokeWidth: 17,
+  digits: 'clock',
+  longDigits: 'clockSmall',
+  finished: 'largeTitle',
+  maxCaptionScale: 1.25,
+} as const;
+const SMALL_RING = {
+  diameter: 164,
+  strokeWidth: 10,
+  digits: 'clockSmall',
+  longDigits: 'figure',
+  finished: 'title',
+  maxCaptionScale: 1,
 } as const;
 
 export function CountdownPanel(): ReactNode {
   const navigation = useNavigation();
   const {countdown, stop} = useCountdown();
   const {status, totalMs} = countdown;
-  const digitsVariant = totalMs >= HOUR_MS ? 'clockSmall' : 'clock';
+  const ring = useIsShortWindow() ? SMALL_RING : LARGE_RING;
+  const digitsVariant = totalMs >= HOUR_MS ? ring.longDigits : ring.digits;
+  const captionProps = {
+    variant: 'bodySmall',
+    color: 'onSurfaceVariant',
+    maxFontSizeMultiplier: ring.maxCaptionScale,
+  } as const;
+  const hasNotificationProblem = useAppSelector(
+    state => selectTimers(state).notificationProblem !== null,
+  );
+  // Without a punctual notification, the screen locking would delay or lose the alert.
+  useScreenAwake(status === 'running' && hasNotificationProblem);
   return (
     <Panel
       title={strings.title}
@@ -43,23 +68,24 @@ export function CountdownPanel(): ReactNode {
           />
         </>
       }>
-      <View style={styles.ring}>
+      <View
+        style={[styles.ring, {width: ring.diameter, height: ring.diameter}]}>
         <ProgressOutline
           countdown={countdown}
-          cornerRadius={RING_DIAMETER / 2}
-          strokeWidth={17}
+          cornerRadius={ring.diameter / 2}
+          strokeWidth={ring.strokeWidth}
         />
-        <AppText {...CAPTION_PROPS}>
+        <AppText {...captionProps}>
           {formatDuration(totalMs, 'abbreviation')}
         </AppText>
         <CountdownDigits
           role="timer"
           countdown={countdown}
-          variant={status === 'finished' ? 'largeTitle' : digitsVariant}
+          variant={status === 'finished' ? ring.finished : digitsVariant}
           color={status === 'finished' ? 'success' : 'onSurface'}
           maxFontSizeMultiplier={1}
         />
-        <AppText {...CAPTION_PROPS}>{describeCountdown(countdown)}</AppText>
+        <AppText {...captionProps}>{describeCountdown(countdown)}</AppText>
       </View>
       <PresetChips />
       <CountdownButtons />
@@ -70,8 +96,6 @@ export function CountdownPanel(): ReactNode {
 const styles = StyleSheet.create({
   fullScreenButton: {marginRight: -spacing.md},
   ring: {
-    width: RING_DIAMETER,
-    height: RING_DIAMETER,
     alignSelf: 'center',
     alignItems: 'center',
     justifyContent: 'center',
