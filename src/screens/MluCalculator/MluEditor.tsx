@@ -1,9 +1,9 @@
 import type {ReactNode} from 'react';
-import {useWindowDimensions} from 'react-native';
 import {Screen} from '@components/screen/Screen';
 import {toCalendarDate} from '@helpers/calendarDate';
 import {formatFullDate} from '@helpers/dateFormats';
 import {joinDetails} from '@helpers/text';
+import {useIsNarrow} from '@hooks/useIsNarrow';
 import {useToday} from '@hooks/useToday';
 import {mluStrings} from '@locales/mlu';
 import {
@@ -22,9 +22,6 @@ import {
   useStoreValue,
   type OpenDraft,
 } from '@modules/samples';
-
-/** Below this window width, at a font scale of 1, the full title does not fit beside Save. */
-const MIN_FULL_TITLE_WIDTH = 350;
 
 interface MluEditorProps extends OpenDraft<MluDraft> {
   analyzeUtterance: AnalyzeUtterance;
@@ -46,15 +43,13 @@ export function MluEditor({
     draftStore,
     state => state.isEdit && state.changeCount > 0,
   );
-  const {width, fontScale} = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const fullTitle = draft.isEdit ? mluStrings.menu.title : mluStrings.title;
   const editorProps = {draftStore, analyzeUtterance};
   return (
     <Screen
       layout="fixed"
-      title={
-        width < MIN_FULL_TITLE_WIDTH * fontScale ? mluStrings.mlu : fullTitle
-      }
+      title={isNarrow ? mluStrings.mlu : fullTitle}
       subtitle={joinDetails([
         (draft.isEdit || toCalendarDate(date) !== today) &&
           formatFullDate(date),
