@@ -2,7 +2,7 @@ import {
   MaterialDesignIcons,
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons/static';
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import type {ColorName} from '@styles/colors';
 import {useAppTheme} from '@styles/theme';
 
@@ -15,7 +15,7 @@ interface IconProps {
 }
 
 /** Decorative: the control that contains it carries the accessible name. */
-export function Icon({
+export const Icon = memo(function IconView({
   name,
   size = 24,
   color = 'onSurface',
@@ -29,4 +29,4 @@ export function Icon({
       color={colors[color]}
     />
   );
-}
+});

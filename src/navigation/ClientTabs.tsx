@@ -24,27 +24,27 @@ export function ClientTabs({
       screenOptions={{headerShown: false}}>
       <Tabs.Screen
         name="Goals"
-        component={ClientGoalsScreen}
+        getComponent={() => ClientGoalsScreen}
         initialParams={params}
       />
       <Tabs.Screen
         name="Sessions"
-        component={ClientSessionsScreen}
+        getComponent={() => ClientSessionsScreen}
         initialParams={params}
       />
       <Tabs.Screen
         name="Fluency"
-        component={ClientFluencyScreen}
+        getComponent={() => ClientFluencyScreen}
         initialParams={params}
       />
       <Tabs.Screen
         name="Mlu"
-        component={ClientMluScreen}
+        getComponent={() => ClientMluScreen}
         initialParams={params}
       />
       <Tabs.Screen
         name="Progress"
-        component={ClientProgressScreen}
+        getComponent={() => ClientProgressScreen}
         initialParams={params}
       />
     </Tabs.Navigator>

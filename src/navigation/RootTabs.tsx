@@ -13,11 +13,11 @@ const Tabs = createBottomTabNavigator<RootTabRoutes>();
 export function RootTabs(): ReactNode {
   return (
     <Tabs.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
-      <Tabs.Screen name="Home" component={HomeScreen} />
-      <Tabs.Screen name="Caseload" component={CaseloadScreen} />
-      <Tabs.Screen name="Timers" component={TimersScreen} />
-      <Tabs.Screen name="Tools" component={ToolsScreen} />
-      <Tabs.Screen name="Library" component={LibraryScreen} />
+      <Tabs.Screen name="Home" getComponent={() => HomeScreen} />
+      <Tabs.Screen name="Caseload" getComponent={() => CaseloadScreen} />
+      <Tabs.Screen name="Timers" getComponent={() => TimersScreen} />
+      <Tabs.Screen name="Tools" getComponent={() => ToolsScreen} />
+      <Tabs.Screen name="Library" getComponent={() => LibraryScreen} />
     </Tabs.Navigator>
   );
 }

@@ -90,10 +90,9 @@ export type ClientTabProps<Name extends keyof ClientTabRoutes> =
     StackScreenProps<'ClientDetail'>
   >;
 
-/** The stack screens of one feature area. */
-export type ScreenGroup = {
-  [Name in keyof RootStackRoutes]?: {
-    component: ComponentType<StackScreenProps<Name>>;
+export type StackScreens = {
+  [Name in keyof RootStackRoutes]: {
+    getComponent: () => ComponentType<StackScreenProps<Name>>;
     options?: NativeStackNavigationOptions;
   };
 };

@@ -56,6 +56,9 @@ async function writeTableChanges<Entity extends Identified>(
   savedEntities: Entity[],
   entities: Entity[],
 ): Promise<void> {
+  if (entities === savedEntities) {
+    return;
+  }
   const unchangedEntities = new Set(savedEntities);
   const remainingIds = new Set(entities.map(entity => entity.id));
   await table.remove(

@@ -1,21 +1,19 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {AppText} from '@components/AppText';
-import {IconButton} from '@components/IconButton';
 import {Row} from '@components/Row';
 import {formatPct} from '@helpers/text';
-import {useAppDispatch} from '@hooks/useStore';
 import {dataSheetStrings as strings} from '@locales/dataSheet';
 import {calculateAccuracyPct, formatTrialRatio} from '@modules/sessions';
 import {layoutStyles} from '@styles/layoutStyles';
 import {spacing} from '@styles/tokens';
 import {countResults} from '../helpers/responses';
 import {useCurrentResponses} from '../hooks/useCurrentResponses';
-import {undoResponse} from '../thunks/tallies';
 import type {SheetTarget} from '../types';
 import {CueLevelButton} from './CueLevelButton';
 import {RecentResponses} from './RecentResponses';
 import {TallyButton} from './TallyButton';
+import {UndoButton} from './UndoButton';
 
 const SCORE_WIDTH = 84;
 const MAX_SCORE_SCALE = 1.4;
@@ -33,7 +31,6 @@ export function TallyPad({
   targetName,
   heading,
 }: TallyPadProps): ReactNode {
-  const dispatch = useAppDispatch();
   const {fontScale} = useWindowDimensions();
   const responses = useCurrentResponses(target);
   const counts = countResults(responses);
@@ -82,11 +79,10 @@ export function TallyPad({
           result="incorrect"
           count={counts.incorrect}
         />
-        <IconButton
-          icon="undo"
-          label={strings.undo(targetName)}
+        <UndoButton
+          targetId={target.id}
+          targetName={targetName}
           isDisabled={!hasTrials}
-          onPress={() => dispatch(undoResponse(target.id))}
         />
       </Row>
     </View>
