@@ -32,7 +32,7 @@ test('import from a file', async ({page}) => {
   await captureScreen(page, 'import-refused');
 
   await chooseTextFile(page, 'caseload.csv', CASELOAD);
-  await expect(getVisibleText(page, 'Check the import')).toBeVisible();
+  await expect(getVisibleText(page, 'Check import')).toBeVisible();
   await captureScreen(page, 'import-preview');
   await pressButton(page, /^Columns/);
   await captureScreen(page, 'import-columns');
@@ -56,7 +56,7 @@ test('import pasted rows', async ({page}) => {
   );
   await captureScreen(page, 'import-paste');
   await pressButton(page, 'Preview rows');
-  await expect(getVisibleText(page, 'Check the import')).toBeVisible();
+  await expect(getVisibleText(page, 'Check import')).toBeVisible();
   await captureScreen(page, 'import-no-name-column');
 });
 

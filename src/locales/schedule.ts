@@ -41,7 +41,7 @@ export const scheduleStrings = {
   restMissed: 'The rest missed it',
   missedDay: 'Cancel the rest of today',
   missedDaySubtitle: (count: number): string =>
-    `All ${count} sessions not yet held today`,
+    `${count} sessions not yet held today`,
 
   makeUpsTitle: 'Not made up',
   makeUpsSubtitle: (dayCount: number): string =>
@@ -64,7 +64,7 @@ export const scheduleStrings = {
 
   saved: (weekdays: string, time: string): string =>
     `Saved for ${weekdays} at ${time}`,
-  editTitle: 'Edit scheduled session',
+  editTitle: 'Edit schedule',
   clients: 'Client or group',
   chooseClients: 'Choose clients',
   clientsRequired: 'Choose at least one client.',

@@ -55,7 +55,7 @@ export const importStrings = {
       `Row ${rowNumber} has a quotation mark that isn’t closed. ${SAVE_AGAIN}`,
   },
 
-  previewTitle: 'Check the import',
+  previewTitle: 'Check import',
   startOver: 'Start over',
   sheet: 'Sheet',
   columns: 'Columns',
@@ -156,8 +156,8 @@ export const importStrings = {
 };
 
 export const exportStrings = {
-  title: 'Export a spreadsheet',
-  subtitle: 'A CSV file that opens in Excel',
+  title: 'Export data',
+  subtitle: 'A CSV file for Excel',
   kindLabel: 'What to export',
   kinds: {sessions: 'Sessions', trials: 'Trials', clients: 'Client list'},
   kindHints: {

@@ -219,6 +219,24 @@ describe('Today', () => {
     ).toBeOnTheScreen();
   });
 
+  it('offers to set up a schedule when no entry has a client left', async () => {
+    await renderApp({
+      clients: [maya],
+      seed: transaction =>
+        saveScheduleEntry(transaction, {
+          id: 'entry',
+          weekdayIndex: 1,
+          startTime: '09:00',
+          durationMinutes: 30,
+          clientIds: [],
+        }),
+    });
+
+    expect(
+      await screen.findByText(/^Add your weekly sessions/),
+    ).toBeOnTheScreen();
+  });
+
   it('moves to the next day at midnight', async () => {
     await renderScheduledMorning([maya]);
 

@@ -67,8 +67,9 @@ export async function listScheduleEntries(
   }));
 }
 
+/** An entry whose clients were all deleted has no member row, and does not count. */
 export async function hasScheduleEntries(executor: Executor): Promise<boolean> {
-  return (await scheduleEntryTable.select(executor, 'LIMIT 1')).length > 0;
+  return (await scheduleMemberTable.select(executor, 'LIMIT 1')).length > 0;
 }
 
 /** The sessions on `date` that can fulfil a schedule entry, which a make-up cannot. */

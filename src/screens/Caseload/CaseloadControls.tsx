@@ -1,6 +1,7 @@
 import {memo, type ReactNode} from 'react';
-import {ScrollView, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {Chip} from '@components/fields/Chip';
+import {ChipRow} from '@components/fields/ChipRow';
 import {OverflowMenu} from '@components/overlays/OverflowMenu';
 import {Row} from '@components/Row';
 import {useAppSelector} from '@hooks/useStore';
@@ -12,6 +13,7 @@ import {
   type CaseloadSortOrder,
 } from '@modules/caseload';
 import {selectActiveClients, selectClients} from '@modules/clients';
+import {layoutStyles} from '@styles/layoutStyles';
 import {spacing} from '@styles/tokens';
 
 interface CaseloadControlsProps {
@@ -39,22 +41,20 @@ export const CaseloadControls = memo(function CaseloadControlsContent({
   };
   return (
     <Row gap="xxs" style={styles.controls}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled">
-        <Row role="radiogroup" aria-label={strings.filterLabel}>
-          {CASELOAD_FILTERS.map(option => (
-            <Chip
-              key={option}
-              label={isNarrow ? strings.filters[option] : labels[option]}
-              accessibilityLabel={labels[option]}
-              isSelected={option === filter}
-              onPress={() => onFilterChange(option)}
-            />
-          ))}
-        </Row>
-      </ScrollView>
+      <ChipRow
+        style={layoutStyles.fill}
+        role="radiogroup"
+        aria-label={strings.filterLabel}>
+        {CASELOAD_FILTERS.map(option => (
+          <Chip
+            key={option}
+            label={isNarrow ? strings.filters[option] : labels[option]}
+            accessibilityLabel={labels[option]}
+            isSelected={option === filter}
+            onPress={() => onFilterChange(option)}
+          />
+        ))}
+      </ChipRow>
       <OverflowMenu
         icon="sort"
         label={strings.sortLabel}

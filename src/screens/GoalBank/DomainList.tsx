@@ -6,6 +6,7 @@ import {IconTile} from '@components/IconTile';
 import {ListRow} from '@components/ListRow';
 import {Panel} from '@components/Panel';
 import {RowList} from '@components/RowList';
+import {useIsNarrow} from '@hooks/useIsNarrow';
 import {clinicalTerms} from '@locales/clinicalTerms';
 import {goalBankStrings as strings} from '@locales/goalBank';
 import type {GoalTemplate} from '@modules/goalBank';
@@ -32,6 +33,7 @@ interface DomainListProps {
 }
 
 export function DomainList({templates, onOpen}: DomainListProps): ReactNode {
+  const isNarrow = useIsNarrow();
   return (
     <ScrollView
       keyboardDismissMode="on-drag"
@@ -57,9 +59,11 @@ export function DomainList({templates, onOpen}: DomainListProps): ReactNode {
                   />
                 }
                 trailing={
-                  <AppText variant="bodySmall" color="onSurfaceVariant">
-                    {templateCount}
-                  </AppText>
+                  !isNarrow && (
+                    <AppText variant="bodySmall" color="onSurfaceVariant">
+                      {templateCount}
+                    </AppText>
+                  )
                 }
                 hasChevron
                 onPress={() => onOpen(domain)}

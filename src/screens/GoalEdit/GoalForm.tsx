@@ -5,11 +5,13 @@ import {Button} from '@components/Button';
 import {useSnackbar} from '@components/feedback/FeedbackContext';
 import {FormChoiceChips} from '@components/fields/FormChoiceChips';
 import {FormTextField} from '@components/fields/FormTextField';
+import {IconButton} from '@components/IconButton';
 import {Panel} from '@components/Panel';
 import {SaveButtons} from '@components/SaveButtons';
 import {Screen} from '@components/screen/Screen';
 import {useDiscardPrompt} from '@hooks/useDiscardPrompt';
 import {useFormSubmit} from '@hooks/useFormSubmit';
+import {useIsNarrow} from '@hooks/useIsNarrow';
 import {useAppDispatch} from '@hooks/useStore';
 import {clinicalTerms} from '@locales/clinicalTerms';
 import {commonStrings} from '@locales/common';
@@ -45,6 +47,7 @@ export function GoalForm({
 }: GoalFormProps): ReactNode {
   const dispatch = useAppDispatch();
   const showSnackbar = useSnackbar();
+  const isNarrow = useIsNarrow();
   const form = useForm({
     resolver: zodResolver(goalFormSchema),
     defaultValues: toGoalFormValues(goal),
@@ -69,14 +72,22 @@ export function GoalForm({
       subtitle={formatClientName(client)}
       layout="form"
       actions={
-        onOpenGoalBank && (
+        onOpenGoalBank &&
+        (isNarrow ? (
+          <IconButton
+            icon="bookshelf"
+            variant="tonal"
+            label={goalStrings.list.goalBank}
+            onPress={onOpenGoalBank}
+          />
+        ) : (
           <Button
             label={goalStrings.list.goalBank}
             variant="surface"
             isCompact
             onPress={onOpenGoalBank}
           />
-        )
+        ))
       }
       footer={
         <SaveButtons

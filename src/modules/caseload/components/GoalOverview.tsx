@@ -6,6 +6,7 @@ import {Figure} from '@components/Figure';
 import {Meter} from '@components/Meter';
 import {Row} from '@components/Row';
 import {formatPct} from '@helpers/text';
+import {useIsNarrow} from '@hooks/useIsNarrow';
 import {clinicalTerms} from '@locales/clinicalTerms';
 import {goalStrings} from '@locales/goals';
 import {getGoalLabel, type Goal, type GoalStatus} from '@modules/goals';
@@ -33,6 +34,12 @@ export function GoalOverview({
   progress: {latestPct, latestCueLabel, rangeLabel, masteryLabel, dueBadge},
   numberOfLines,
 }: GoalOverviewProps): ReactNode {
+  const isNarrow = useIsNarrow();
+  const label = (
+    <AppText variant="rowTitle" numberOfLines={numberOfLines}>
+      {getGoalLabel(goal)}
+    </AppText>
+  );
   return (
     <View style={styles.overview}>
       <Row gap="md" style={styles.top}>
@@ -44,9 +51,7 @@ export function GoalOverview({
               tone={STATUS_TONES[goal.status]}
             />
           </Row>
-          <AppText variant="rowTitle" numberOfLines={numberOfLines}>
-            {getGoalLabel(goal)}
-          </AppText>
+          {!isNarrow && label}
         </View>
         <View style={styles.latest}>
           <Figure
@@ -64,6 +69,7 @@ export function GoalOverview({
           )}
         </View>
       </Row>
+      {isNarrow && label}
       {goal.shortLabel !== '' && (
         <AppText
           variant="bodySmall"
@@ -97,7 +103,7 @@ const styles = StyleSheet.create({
   overview: {gap: spacing.sm},
   top: {alignItems: 'flex-start'},
   heading: {flex: 1, gap: spacing.sm},
-  latest: {maxWidth: '40%', marginTop: -spacing.xs},
+  latest: {maxWidth: '50%', marginTop: -spacing.xs},
   cueLevel: {textAlign: 'right'},
   meter: {marginVertical: spacing.xs},
 });

@@ -24,7 +24,7 @@ export function findDobError(
 }
 
 /** Equal for the same name and `dob`, ignoring case, accents and apostrophes. */
-export function getClientIdentityKey(
+function getClientIdentityKey(
   client: Pick<Client, 'firstName' | 'lastInitialOrName' | 'dob'>,
 ): string {
   return `${normalizeSearchText(formatClientName(client))}|${client.dob ?? ''}`;

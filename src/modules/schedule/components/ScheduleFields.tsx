@@ -10,6 +10,7 @@ import {SelectField} from '@components/fields/SelectField';
 import {Panel} from '@components/Panel';
 import {Row} from '@components/Row';
 import {toggleItem} from '@helpers/collections';
+import {useIsNarrow} from '@hooks/useIsNarrow';
 import {useAppSelector} from '@hooks/useStore';
 import {commonStrings} from '@locales/common';
 import {scheduleStrings as strings} from '@locales/schedule';
@@ -35,6 +36,7 @@ export function ScheduleFields({control}: ScheduleFieldsProps): ReactNode {
   const clientIds = useController({control, name: 'clientIds'});
   const weekdays = useController({control, name: 'weekdayIndexes'});
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const timeFieldStyle = useIsNarrow() ? styles.stackedField : styles.timeField;
   const clients = listClients(clientIds.field.value, clientsById);
   return (
     <Panel style={styles.panel}>
@@ -73,7 +75,7 @@ export function ScheduleFields({control}: ScheduleFieldsProps): ReactNode {
           control={control}
           name="startTime"
           label={strings.startTime}
-          style={styles.timeField}
+          style={timeFieldStyle}
         />
         <FormTextField
           control={control}
@@ -81,7 +83,7 @@ export function ScheduleFields({control}: ScheduleFieldsProps): ReactNode {
           label={strings.minutes}
           keyboardType="number-pad"
           selectTextOnFocus
-          style={styles.timeField}
+          style={timeFieldStyle}
         />
       </Row>
       {isPickerOpen && (
@@ -100,5 +102,6 @@ export function ScheduleFields({control}: ScheduleFieldsProps): ReactNode {
 const styles = StyleSheet.create({
   panel: {gap: 20},
   timeRow: {alignItems: 'flex-start'},
+  stackedField: {width: '100%'},
   timeField: {flexGrow: 1, flexBasis: 140},
 });

@@ -64,6 +64,14 @@ export function ImportOptionsPanel({
             style={styles.question}
           />
         )}
+        {plan.conflictCount > 0 && (
+          <SwitchRow
+            title={strings.overwrite}
+            subtitle={strings.overwriteHint(plan.conflictCount)}
+            isOn={shouldOverwrite}
+            onChange={setShouldOverwrite}
+          />
+        )}
         {plan.clients.some(planned => !planned.savedClient) && (
           <ChoiceChips
             label={strings.newClientSetting}
@@ -73,14 +81,6 @@ export function ImportOptionsPanel({
             onChange={chooseSetting}
             onClear={() => chooseSetting(null)}
             style={styles.question}
-          />
-        )}
-        {plan.conflictCount > 0 && (
-          <SwitchRow
-            title={strings.overwrite}
-            subtitle={strings.overwriteHint(plan.conflictCount)}
-            isOn={shouldOverwrite}
-            onChange={setShouldOverwrite}
           />
         )}
       </RowList>
