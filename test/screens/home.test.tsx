@@ -13,6 +13,7 @@ import {
   openTab,
   pressButton,
   renderApp,
+  typeText,
 } from '../support/renderApp';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -235,6 +236,19 @@ describe('Today', () => {
     expect(
       await screen.findByText(/^Add your weekly sessions/),
     ).toBeOnTheScreen();
+  });
+
+  it('shows the new minutes of an edited entry', async () => {
+    await renderScheduledMorning([maya]);
+    await pressButton('Schedule');
+    await pressButton(/^More options, Maya/);
+    await pressButton('Edit');
+
+    await typeText('Minutes', '45');
+    await pressButton('Save');
+    await pressButton('Back');
+
+    expect(await screen.findByText(/45 min/)).toBeOnTheScreen();
   });
 
   it('moves to the next day at midnight', async () => {

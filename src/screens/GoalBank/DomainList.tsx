@@ -6,7 +6,7 @@ import {IconTile} from '@components/IconTile';
 import {ListRow} from '@components/ListRow';
 import {Panel} from '@components/Panel';
 import {RowList} from '@components/RowList';
-import {useIsNarrow} from '@hooks/useIsNarrow';
+import {LARGE_TEXT_WIDTH, useIsNarrow} from '@hooks/useIsNarrow';
 import {clinicalTerms} from '@locales/clinicalTerms';
 import {goalBankStrings as strings} from '@locales/goalBank';
 import type {GoalTemplate} from '@modules/goalBank';
@@ -33,7 +33,7 @@ interface DomainListProps {
 }
 
 export function DomainList({templates, onOpen}: DomainListProps): ReactNode {
-  const isNarrow = useIsNarrow();
+  const isNarrow = useIsNarrow(LARGE_TEXT_WIDTH);
   return (
     <ScrollView
       keyboardDismissMode="on-drag"

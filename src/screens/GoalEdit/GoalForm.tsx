@@ -11,7 +11,7 @@ import {SaveButtons} from '@components/SaveButtons';
 import {Screen} from '@components/screen/Screen';
 import {useDiscardPrompt} from '@hooks/useDiscardPrompt';
 import {useFormSubmit} from '@hooks/useFormSubmit';
-import {useIsNarrow} from '@hooks/useIsNarrow';
+import {LARGE_TEXT_WIDTH, useIsNarrow} from '@hooks/useIsNarrow';
 import {useAppDispatch} from '@hooks/useStore';
 import {clinicalTerms} from '@locales/clinicalTerms';
 import {commonStrings} from '@locales/common';
@@ -47,7 +47,7 @@ export function GoalForm({
 }: GoalFormProps): ReactNode {
   const dispatch = useAppDispatch();
   const showSnackbar = useSnackbar();
-  const isNarrow = useIsNarrow();
+  const isNarrow = useIsNarrow(LARGE_TEXT_WIDTH);
   const form = useForm({
     resolver: zodResolver(goalFormSchema),
     defaultValues: toGoalFormValues(goal),

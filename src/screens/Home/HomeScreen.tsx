@@ -4,14 +4,11 @@ import type {ReactNode} from 'react';
 import {IconButton} from '@components/IconButton';
 import {Screen} from '@components/screen/Screen';
 import {toLocalNoon} from '@helpers/calendarDate';
-import {useIsPainted} from '@hooks/useIsPainted';
 import {useAppSelector} from '@hooks/useStore';
 import {useToday} from '@hooks/useToday';
 import {commonStrings} from '@locales/common';
 import {dashboardStrings as strings} from '@locales/dashboard';
-import {BackupReminder} from '@modules/backup';
 import {
-  InsightPanels,
   selectCaseloadTotals,
   TotalsGrid,
   UnassignedSessionsPanel,
@@ -19,11 +16,11 @@ import {
 } from '@modules/dashboard';
 import {ResumeSessionPanel} from '@modules/dataSheet';
 import {TodayPanel} from '@modules/schedule';
+import {DeferredInsights} from './DeferredInsights';
 
 export function HomeScreen(): ReactNode {
   const navigation = useNavigation();
   const today = useToday();
-  const isPainted = useIsPainted();
   const hasClients = useAppSelector(
     state => selectCaseloadTotals(state).clientCount > 0,
   );
@@ -43,11 +40,7 @@ export function HomeScreen(): ReactNode {
       <TotalsGrid />
       <UnassignedSessionsPanel />
       {hasClients ? <TodayPanel /> : <WelcomePanel />}
-      {hasClients && isPainted && (
-        <InsightPanels>
-          <BackupReminder />
-        </InsightPanels>
-      )}
+      {hasClients && <DeferredInsights />}
     </Screen>
   );
 }

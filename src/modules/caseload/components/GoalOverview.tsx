@@ -6,7 +6,7 @@ import {Figure} from '@components/Figure';
 import {Meter} from '@components/Meter';
 import {Row} from '@components/Row';
 import {formatPct} from '@helpers/text';
-import {useIsNarrow} from '@hooks/useIsNarrow';
+import {LARGE_TEXT_WIDTH, useIsNarrow} from '@hooks/useIsNarrow';
 import {clinicalTerms} from '@locales/clinicalTerms';
 import {goalStrings} from '@locales/goals';
 import {getGoalLabel, type Goal, type GoalStatus} from '@modules/goals';
@@ -34,7 +34,7 @@ export function GoalOverview({
   progress: {latestPct, latestCueLabel, rangeLabel, masteryLabel, dueBadge},
   numberOfLines,
 }: GoalOverviewProps): ReactNode {
-  const isNarrow = useIsNarrow();
+  const isNarrow = useIsNarrow(LARGE_TEXT_WIDTH);
   const label = (
     <AppText variant="rowTitle" numberOfLines={numberOfLines}>
       {getGoalLabel(goal)}

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState, type ReactNode} from 'react';
+import {useCallback, useState, type ReactNode} from 'react';
 import {Button} from '@components/Button';
 import {RowList} from '@components/RowList';
 import type {CalendarDate} from '@helpers/calendarDate';
@@ -37,22 +37,38 @@ export function AgendaList({items, date}: AgendaListProps): ReactNode {
     items.length - rowCount,
   );
 
-  function openVisit({sessionId}: Visit): void {
-    if (sessionId === null) {
-      navigation.navigate('DataSheet', undefined, {pop: true});
-    } else {
-      navigation.navigate('SessionSummary', {sessionId});
-    }
-  }
+  const openVisit = useCallback(
+    ({sessionId}: Visit) => {
+      if (sessionId === null) {
+        navigation.navigate('DataSheet', undefined, {pop: true});
+      } else {
+        navigation.navigate('SessionSummary', {sessionId});
+      }
+    },
+    [navigation],
+  );
 
-  function openItem({entry, members}: AgendaItem): void {
-    const onlyVisit = members.length === 1 && members[0]?.visit;
-    if (onlyVisit) {
-      openVisit(onlyVisit);
-    } else {
-      setSelectedEntryId(entry.id);
-    }
-  }
+  const openItem = useCallback(
+    ({entry, members}: AgendaItem) => {
+      const onlyVisit = members.length === 1 && members[0]?.visit;
+      if (onlyVisit) {
+        openVisit(onlyVisit);
+      } else {
+        setSelectedEntryId(entry.id);
+      }
+    },
+    [openVisit],
+  );
+
+  const startItem = useCallback(
+    ({entry, pendingClients}: AgendaItem) =>
+      startSession({
+        clientIds: pendingClients.map(client => client.id),
+        scheduleEntryId: entry.id,
+        plannedMinutes: entry.durationMinutes,
+      }),
+    [startSession],
+  );
 
   return (
     <>
@@ -62,14 +78,8 @@ export function AgendaList({items, date}: AgendaListProps): ReactNode {
             key={item.entry.id}
             item={item}
             isNext={item === nextItem}
-            onStart={() =>
-              startSession({
-                clientIds: item.pendingClients.map(client => client.id),
-                scheduleEntryId: item.entry.id,
-                plannedMinutes: item.entry.durationMinutes,
-              })
-            }
-            onPress={() => openItem(item)}
+            onStart={startItem}
+            onPress={openItem}
           />
         ))}
         {rowCount < items.length && (

@@ -1,10 +1,12 @@
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
+import {shallowEqual} from 'react-redux';
 import {Badge, type BadgeProps} from '@components/Badge';
 import {Button} from '@components/Button';
 import {joinDetails} from '@helpers/text';
 import {clinicalTerms} from '@locales/clinicalTerms';
 import {scheduleStrings as strings} from '@locales/schedule';
 import {formatNameInGroup} from '@modules/clients';
+import {areItemsEqual} from '../helpers/areItemsEqual';
 import {describeEntryClients, formatEntryTitle} from '../helpers/entryLabels';
 import {formatStartTime} from '../helpers/entryTimes';
 import type {AgendaItem, AgendaStatus} from '../types';
@@ -20,8 +22,8 @@ const STATUS_BADGES: Record<Exclude<AgendaStatus, 'pending'>, BadgeProps> = {
 interface AgendaRowProps {
   item: AgendaItem;
   isNext: boolean;
-  onStart: () => void;
-  onPress: () => void;
+  onStart: (item: AgendaItem) => void;
+  onPress: (item: AgendaItem) => void;
 }
 
 /** Says what the status badge cannot: why a client missed, or who differs from the group. */
@@ -43,7 +45,7 @@ function describeExceptions({members, status}: AgendaItem): string {
   );
 }
 
-export function AgendaRow({
+function AgendaRowContent({
   item,
   isNext,
   onStart,
@@ -69,11 +71,18 @@ export function AgendaRow({
             accessibilityLabel={strings.startEntry(title, time)}
             variant={isNext ? 'filled' : 'tonal'}
             isCompact
-            onPress={onStart}
+            onPress={() => onStart(item)}
           />
         )
       }
-      onPress={onPress}
+      onPress={() => onPress(item)}
     />
   );
 }
+
+/** Every commit rebuilds the items, so they are compared by value. */
+export const AgendaRow = memo(
+  AgendaRowContent,
+  ({item: previousItem, ...previousProps}, {item, ...props}) =>
+    shallowEqual(previousProps, props) && areItemsEqual(previousItem, item),
+);
