@@ -40,7 +40,7 @@ test('one client', async ({page}) => {
   await pressButton(page, 'Countdown');
   await captureScreen(page, 'sheet-countdown');
   await pressButton(page, 'Minimize');
-  await pressButton(page, 'Start session, Eli Lindqvist');
+  await pressButton(page, 'Start session, Maya Reyes');
   await captureScreen(page, 'sheet-already-open');
   await pressButton(page, 'Discard it and start the new one');
   await captureScreen(page, 'sheet-discard');

@@ -1,10 +1,11 @@
 import type {Page} from '@playwright/test';
-import {getButton, openTab, pressButton} from './actions';
+import {getButton, getField, openTab, pressButton} from './actions';
 
 const STORAGE_DELAY_MS = 1500;
 
 export async function startClientSession(page: Page, clientName: string) {
   await openTab(page, 'Caseload');
+  await getField(page, 'Search name or diagnosis').fill(clientName);
   await pressButton(page, `Start session, ${clientName}`);
   await getButton(page, 'Finish').waitFor();
 }

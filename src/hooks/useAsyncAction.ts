@@ -1,5 +1,5 @@
 import {useCallback, useLayoutEffect, useRef, useState} from 'react';
-import {useSnackbar} from '@components/feedback/FeedbackContext';
+import {useFeedback} from '@components/feedback/FeedbackContext';
 import {commonStrings} from '@locales/common';
 
 export interface AsyncAction<Arguments extends unknown[]> {
@@ -13,7 +13,8 @@ export function useAsyncAction<Arguments extends unknown[]>(
   action: (...actionArguments: Arguments) => Promise<unknown>,
   failureMessage: string = commonStrings.saveFailed,
 ): AsyncAction<Arguments> {
-  const showSnackbar = useSnackbar();
+  const {showSnackbar, hideSnackbar} = useFeedback();
+  const hasFailed = useRef(false);
   const latestAction = useRef(action);
   // State would not yet have changed for a second tap within the same frame.
   const isRunning = useRef(false);
@@ -30,16 +31,21 @@ export function useAsyncAction<Arguments extends unknown[]>(
       }
       isRunning.current = true;
       setIsPending(true);
+      if (hasFailed.current) {
+        hasFailed.current = false;
+        hideSnackbar();
+      }
       try {
         await latestAction.current(...actionArguments);
       } catch {
+        hasFailed.current = true;
         showSnackbar({message: failureMessage, isError: true});
       } finally {
         isRunning.current = false;
         setIsPending(false);
       }
     },
-    [failureMessage, showSnackbar],
+    [failureMessage, hideSnackbar, showSnackbar],
   );
 
   return {run, isPending};

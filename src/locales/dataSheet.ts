@@ -35,6 +35,9 @@ export const dataSheetStrings = {
   cueLevel: 'Cue level',
   noCueLevel: 'not set',
   cueLevelHint: 'Earlier trials keep the level they were taken at.',
+  moveTrials: (count: number, level: string): string =>
+    `Move ${formatCount(count, 'trial')} to ${level}`,
+  moveTrialsHint: (level: string): string => `If ${level} was the wrong level`,
   notLinked: 'Not linked to a goal',
   lastSession: (date: string): string => `Last session · ${date}`,
 

@@ -78,10 +78,12 @@ it('acceptance check 3: 8 correct and 2 incorrect give a session, 80% and a char
 describe('after the app is killed at 4:00 and reopened at 6:00', () => {
   async function killAndResume() {
     const device = await startMayaSession();
+    const startedAt = Date.now();
     await tally('Correct, A', 7);
     await tally('Incorrect, A', 3);
     await writeNote('Mirror helped.');
-    await relaunchApp(device, NOW + 6 * MINUTE_MS - Date.now());
+    jest.setSystemTime(startedAt + 4 * MINUTE_MS);
+    await relaunchApp(device, 2 * MINUTE_MS);
     await pressButton('Resume session');
     return device;
   }
@@ -90,7 +92,7 @@ describe('after the app is killed at 4:00 and reopened at 6:00', () => {
     await killAndResume();
 
     expect(screen.getByText('7 of 10')).toBeOnTheScreen();
-    expect(screen.getByText(/^(5:59|6:00)$/)).toBeOnTheScreen();
+    expect(screen.getByText('6:00')).toBeOnTheScreen();
   });
 
   it('undoes the last response', async () => {
@@ -325,4 +327,18 @@ it('moves the tallies of a blank sheet to a goal of the assigned client', async 
   expect(screen.getByRole('button', {name: 'Correct, A'})).toHaveTextContent(
     /2$/,
   );
+});
+
+it('moves trials that were taken at the wrong cue level', async () => {
+  await startMayaSession();
+  await pressButton(/^Cue level, A/);
+  await chooseOption('Maximal cues');
+  await tally('Correct, A', 3);
+  await pressButton(/^Cue level, A/);
+  await chooseOption('Minimal cues');
+
+  await pressButton(/^Cue level, A/);
+  await pressButton('Move 3 trials to Minimal cues');
+
+  expect(screen.getByText('3 of 3')).toBeOnTheScreen();
 });

@@ -1,8 +1,9 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, type TextStyle} from 'react-native';
+import type {TextStyle} from 'react-native';
 import {clampNumber} from '@helpers/numbers';
 import {TONES} from '@styles/colors';
-import {spacing} from '@styles/tokens';
+import {createThemedStyles} from '@styles/theme';
+import {radius, spacing} from '@styles/tokens';
 import {AppText} from '../AppText';
 import {MAX_AXIS_FONT_SCALE, type TrendLayout} from './trendLayout';
 import {listDateTicks} from './trendTicks';
@@ -30,6 +31,7 @@ export function TrendLabels({
   band,
   layout,
 }: TrendLabelsProps): ReactNode {
+  const styles = useStyles();
   const {getX, getY, left, width} = layout;
   const dateTicks = listDateTicks(
     layout.startDate,
@@ -93,7 +95,11 @@ export function TrendLabels({
           {...AXIS_TEXT_PROPS}
           variant="captionStrong"
           color={TONES[tone].foreground}
-          style={[styles.label, getReferenceLabelPosition(value, index)]}>
+          style={[
+            styles.label,
+            styles.referenceLabel,
+            getReferenceLabelPosition(value, index),
+          ]}>
           {label}
         </AppText>
       ))}
@@ -116,8 +122,15 @@ export function TrendLabels({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(colors => ({
+  // The series can pass behind the label.
+  referenceLabel: {
+    paddingHorizontal: spacing.xs,
+    borderRadius: radius.badge,
+    backgroundColor: colors.surface,
+    opacity: 0.92,
+  },
   label: {position: 'absolute'},
   valueTick: {position: 'absolute', left: -spacing.xl, textAlign: 'right'},
   dateTick: {position: 'absolute', width: DATE_LABEL_WIDTH},
-});
+}));

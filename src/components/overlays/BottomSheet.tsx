@@ -52,7 +52,10 @@ export function BottomSheet({
             {title}
           </AppText>
           {subtitle ? (
-            <AppText variant="bodySmall" color="onSurfaceVariant">
+            <AppText
+              variant="bodySmall"
+              color="onSurfaceVariant"
+              numberOfLines={4}>
               {subtitle}
             </AppText>
           ) : null}

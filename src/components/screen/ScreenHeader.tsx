@@ -10,6 +10,9 @@ import {IconButton} from '../IconButton';
 import {Row} from '../Row';
 import {HeaderAccessoryContext} from './HeaderAccessoryContext';
 
+/** The header does not scroll, so it must leave the screen to the content. */
+const MAX_FONT_SCALE = 1.3;
+
 export interface ScreenHeaderProps {
   title?: string;
   /** Above a root title, and below any other. */
@@ -48,6 +51,7 @@ export function ScreenHeader({
             <AppText
               role="heading"
               variant={isRoot ? 'largeTitle' : 'heading'}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
               numberOfLines={subtitle ? 1 : 2}>
               {title}
             </AppText>
@@ -56,6 +60,7 @@ export function ScreenHeader({
             <AppText
               variant={isRoot ? 'bodySmall' : 'caption'}
               color="onSurfaceVariant"
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
               numberOfLines={1}>
               {subtitle}
             </AppText>

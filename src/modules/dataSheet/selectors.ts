@@ -2,7 +2,11 @@ import {createSelector} from '@reduxjs/toolkit';
 import {groupBy} from '@helpers/collections';
 import {joinDetails} from '@helpers/text';
 import {dataSheetStrings} from '@locales/dataSheet';
-import {formatClientName, selectClientById} from '@modules/clients';
+import {
+  formatClientName,
+  formatNameInGroup,
+  selectClientById,
+} from '@modules/clients';
 import {selectGoalById} from '@modules/goals';
 import type {RootState} from '@store/types';
 import type {
@@ -95,21 +99,17 @@ export function selectTargetDetails(
       ]);
 }
 
-/** The first name, or the full name when another member has the same first name. */
 export function selectMemberName(
   state: RootState,
   member: SheetMember,
 ): string {
   const client = selectClientById(state, member.clientId);
-  if (client === undefined) {
-    return dataSheetStrings.unassigned;
-  }
-  const hasNamesake = selectSheetClientIds(state).some(
-    id =>
-      id !== client.id &&
-      selectClientById(state, id)?.firstName === client.firstName,
+  const group = selectSheetClientIds(state).map(id =>
+    selectClientById(state, id),
   );
-  return hasNamesake ? formatClientName(client) : client.firstName;
+  return client
+    ? formatNameInGroup(client, group)
+    : dataSheetStrings.unassigned;
 }
 
 export function selectMemberHasData(

@@ -8,10 +8,11 @@ import {
   useState,
   type ReactNode,
 } from 'react';
-import {Keyboard, StyleSheet, useWindowDimensions} from 'react-native';
+import {Keyboard, StyleSheet} from 'react-native';
 import {Banner} from '@components/Banner';
 import {SearchField} from '@components/fields/SearchField';
 import {PanelSegment} from '@components/PanelSegment';
+import {useIsNarrow} from '@hooks/useIsNarrow';
 import {useToday} from '@hooks/useToday';
 import {caseloadStrings as strings} from '@locales/caseload';
 import {clientPickerStrings} from '@locales/clientPicker';
@@ -29,15 +30,11 @@ import {spacing} from '@styles/tokens';
 import {CaseloadControls} from './CaseloadControls';
 import {NoMatchingClients} from './NoMatchingClients';
 
-/** Compared with the window width ÷ font scale. */
-const MIN_FULL_ROW_WIDTH = 350;
-
 export function CaseloadList(): ReactNode {
   const navigation = useNavigation();
   const startSession = useStartSession();
   const today = useToday();
-  const {width, fontScale} = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_FULL_ROW_WIDTH;
+  const isNarrow = useIsNarrow();
   const list = useRef<FlashListRef<CaseloadEntry>>(null);
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<CaseloadFilter>('active');

@@ -44,7 +44,9 @@ export const CaseloadRow = memo(function CaseloadRowContent({
         name,
         description,
         ...badges.map(badge => badge.label),
-      ].join(', ')}
+      ]
+        .filter(Boolean)
+        .join(', ')}
       onPress={() => onOpen(client.id)}
       action={
         client.status === 'active' && (

@@ -1,12 +1,11 @@
 import {memo, useState, type ReactNode} from 'react';
 import {Button} from '@components/Button';
-import {ActionSheet} from '@components/overlays/ActionSheet';
-import {useAppDispatch} from '@hooks/useStore';
+import {useIsNarrow} from '@hooks/useIsNarrow';
 import {clinicalTerms} from '@locales/clinicalTerms';
 import {dataSheetStrings as strings} from '@locales/dataSheet';
-import {CUE_LEVELS} from '@modules/goals';
-import {setCueLevel} from '../thunks/tallies';
+import {sessionStrings} from '@locales/sessions';
 import type {SheetTarget} from '../types';
+import {CueLevelSheet} from './CueLevelSheet';
 
 interface CueLevelButtonProps {
   target: SheetTarget;
@@ -17,16 +16,18 @@ export const CueLevelButton = memo(function CueLevelButtonView({
   target,
   targetName,
 }: CueLevelButtonProps): ReactNode {
-  const dispatch = useAppDispatch();
+  const levelLabels = useIsNarrow()
+    ? sessionStrings.shortCueLevels
+    : clinicalTerms.cueLevels;
   const [isOpen, setIsOpen] = useState(false);
-  const levelName = target.cueLevel && clinicalTerms.cueLevels[target.cueLevel];
+  const {cueLevel} = target;
   return (
     <>
       <Button
-        label={levelName ?? strings.cueLevel}
+        label={cueLevel ? levelLabels[cueLevel] : strings.cueLevel}
         accessibilityLabel={strings.cueLevelButton(
           targetName,
-          levelName ?? strings.noCueLevel,
+          cueLevel ? clinicalTerms.cueLevels[cueLevel] : strings.noCueLevel,
         )}
         variant="subtle"
         isCompact
@@ -34,18 +35,7 @@ export const CueLevelButton = memo(function CueLevelButtonView({
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <ActionSheet
-          title={strings.cueLevel}
-          subtitle={
-            target.cueLevel === null ? target.label : strings.cueLevelHint
-          }
-          actions={CUE_LEVELS.map(cueLevel => ({
-            label: clinicalTerms.cueLevels[cueLevel],
-            isSelected: cueLevel === target.cueLevel,
-            onPress: () => dispatch(setCueLevel(target.id, cueLevel)),
-          }))}
-          onDismiss={() => setIsOpen(false)}
-        />
+        <CueLevelSheet target={target} onDismiss={() => setIsOpen(false)} />
       )}
     </>
   );

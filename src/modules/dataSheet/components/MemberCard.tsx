@@ -3,6 +3,7 @@ import {AppText} from '@components/AppText';
 import {Icon} from '@components/Icon';
 import {Panel} from '@components/Panel';
 import {Row} from '@components/Row';
+import {useIsNarrow} from '@hooks/useIsNarrow';
 import {useAppSelector} from '@hooks/useStore';
 import {dataSheetStrings as strings} from '@locales/dataSheet';
 import {ClientAvatar, useClient} from '@modules/clients';
@@ -22,6 +23,7 @@ export const MemberCard = memo(function MemberCardView({
 }: {
   member: SheetMember;
 }): ReactNode {
+  const isNarrow = useIsNarrow();
   const client = useClient(member.clientId);
   const name = useAppSelector(state => selectMemberName(state, member));
   const targets = useAppSelector(state =>
@@ -43,7 +45,7 @@ export const MemberCard = memo(function MemberCardView({
       }
       subtitle={target?.label ?? strings.addTarget}
       icon="unfold-more-horizontal"
-      leading={<ClientAvatar client={client} />}
+      leading={!isNarrow && <ClientAvatar client={client} />}
       accessibilityLabel={strings.switchTarget(name)}
       onPress={() => setSheetName('menu')}
     />

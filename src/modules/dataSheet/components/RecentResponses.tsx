@@ -33,5 +33,5 @@ export function RecentResponses({
 }
 
 const styles = StyleSheet.create({
-  strip: {flexGrow: 1, flexBasis: 110, flexDirection: 'row', gap: 2},
+  strip: {flex: 1, flexDirection: 'row', gap: 2},
 });

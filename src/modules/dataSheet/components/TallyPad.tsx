@@ -62,7 +62,7 @@ export function TallyPad({
           </AppText>
         </View>
       </Row>
-      <Row isWrapping style={styles.details}>
+      <Row style={styles.details}>
         <RecentResponses responses={responses} />
         <CueLevelButton target={target} targetName={targetName} />
       </Row>
@@ -91,5 +91,5 @@ export function TallyPad({
 
 const styles = StyleSheet.create({
   score: {alignItems: 'flex-end'},
-  details: {rowGap: 0, marginTop: -spacing.xxs, marginBottom: spacing.xxs},
+  details: {marginTop: -spacing.xxs, marginBottom: spacing.xxs},
 });

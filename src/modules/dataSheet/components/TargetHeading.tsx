@@ -34,7 +34,7 @@ export function TargetHeading({
       style={styles.heading}>
       {leading}
       <View style={layoutStyles.fill}>
-        <AppText variant="rowTitle" numberOfLines={leading ? 1 : 2}>
+        <AppText variant="rowTitle" numberOfLines={titleDetail ? 1 : 2}>
           {title}
           {titleDetail ? (
             <AppText

@@ -156,18 +156,32 @@ export function replaceCounts(
   );
 }
 
+/** Gives the target's responses at `sourceLevel` the level `cueLevel`. */
+export function moveResponses(
+  draft: SessionDraft,
+  targetId: string,
+  sourceLevel: CueLevel | null,
+  cueLevel: CueLevel | null,
+): SessionDraft {
+  const responses = draft.responses.map(response =>
+    response.targetId === targetId && response.cueLevel === sourceLevel
+      ? {...response, cueLevel}
+      : response,
+  );
+  return {...draft, responses};
+}
+
 /** Responses without a level take `cueLevel`; responses at another level keep theirs. */
 export function changeCueLevel(
   draft: SessionDraft,
   targetId: string,
   cueLevel: CueLevel,
 ): SessionDraft {
-  const responses = draft.responses.map(response =>
-    response.targetId === targetId && response.cueLevel === null
-      ? {...response, cueLevel}
-      : response,
+  return changeTarget(
+    moveResponses(draft, targetId, null, cueLevel),
+    targetId,
+    {cueLevel},
   );
-  return changeTarget({...draft, responses}, targetId, {cueLevel});
 }
 
 /** A correction to an earlier time also limits the times at which members joined and left. */

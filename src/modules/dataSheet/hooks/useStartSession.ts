@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useStore} from 'react-redux';
+import {useFeedback} from '@components/feedback/FeedbackContext';
 import {useAsyncAction} from '@hooks/useAsyncAction';
 import {useAppDispatch} from '@hooks/useStore';
 import {dataSheetStrings} from '@locales/dataSheet';
@@ -12,6 +13,7 @@ import type {StartRequest} from '../types';
 export function useStartSession(): (request: StartRequest) => Promise<void> {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
+  const {hideSnackbar} = useFeedback();
   const store = useStore<RootState>();
 
   return useAsyncAction(async (request: StartRequest) => {
@@ -21,6 +23,8 @@ export function useStartSession(): (request: StartRequest) => Promise<void> {
     if (!pendingRequest) {
       await dispatch(openSheet(request));
     }
+    // An earlier message's Undo would lie over a tally button.
+    hideSnackbar();
     navigation.navigate('DataSheet', {pendingRequest}, {pop: true});
   }, dataSheetStrings.startFailed).run;
 }

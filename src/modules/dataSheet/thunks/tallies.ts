@@ -4,6 +4,7 @@ import type {AppThunk} from '@store/types';
 import {
   addResponses,
   changeCueLevel,
+  moveResponses,
   removeLastResponse,
   replaceCounts,
 } from '../helpers/draftChanges';
@@ -52,4 +53,14 @@ export function setTargetCounts(
 
 export function setCueLevel(targetId: string, cueLevel: CueLevel): AppThunk {
   return changeDraft(draft => changeCueLevel(draft, targetId, cueLevel));
+}
+
+/** Corrects trials that were taken at the wrong level. */
+export function moveToCurrentLevel(
+  targetId: string,
+  sourceLevel: CueLevel | null,
+): AppThunk {
+  return changeTargetResponses(targetId, (draft, target) =>
+    moveResponses(draft, targetId, sourceLevel, target.cueLevel),
+  );
 }
