@@ -7,12 +7,14 @@ import {
   pressButton,
 } from '../support/actions';
 import {captureScreen} from '../support/captureScreen';
-import {startClientSession, tallyResponses} from '../support/dataSheetActions';
+import {tallyResponses} from '../support/dataSheetActions';
+import {openClientTab} from '../support/history';
 import {test} from '../support/test';
 
 test('SOAP note from a session', async ({page}) => {
   await openApp(page);
-  await startClientSession(page, 'Maya Reyes');
+  await openClientTab(page, 'Maya Reyes', 'Goals');
+  await pressButton(page, 'Start session');
   await tallyResponses(page, 'Initial /r/ in words', '+++-++++++');
   await tallyResponses(page, '/s/ blends in phrases', '+-++-+++');
   await page.clock.fastForward('30:00');

@@ -1,13 +1,9 @@
-import {useEffect, type ReactNode} from 'react';
-import {AccessibilityInfo} from 'react-native';
+import type {ReactNode} from 'react';
 import {Banner} from '@components/Banner';
+import {useAnnouncement} from '@hooks/useAnnouncement';
 
 export function ErrorBanner({message}: {message: string | null}): ReactNode {
-  useEffect(() => {
-    if (message) {
-      AccessibilityInfo.announceForAccessibility(message);
-    }
-  }, [message]);
+  useAnnouncement(message);
   return (
     message && (
       <Banner tone="error" icon="alert-circle-outline" message={message} />

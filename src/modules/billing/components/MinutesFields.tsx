@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {Banner} from '@components/Banner';
 import {Chip} from '@components/fields/Chip';
 import {ChipRow} from '@components/fields/ChipRow';
@@ -12,8 +12,10 @@ import {DISORDER_AREAS} from '@modules/sessions';
 import type {MinutesEditor} from '../hooks/useMinutesEditor';
 
 const strings = billingStrings.guide;
+const MIN_FIELD_WIDTH = 150;
 
 export function MinutesFields({editor}: {editor: MinutesEditor}): ReactNode {
+  const {fontScale} = useWindowDimensions();
   const selectedAreas = DISORDER_AREAS.filter(area => area in editor.input);
   return (
     <>
@@ -46,7 +48,7 @@ export function MinutesFields({editor}: {editor: MinutesEditor}): ReactNode {
               errorMessage={editor.fieldErrors[area]}
               onFocus={editor.beginTyping}
               onChangeText={text => editor.setAreaText(area, text)}
-              style={styles.field}
+              style={[styles.field, {flexBasis: MIN_FIELD_WIDTH * fontScale}]}
             />
           ))}
         </Row>
@@ -60,5 +62,5 @@ export function MinutesFields({editor}: {editor: MinutesEditor}): ReactNode {
 
 const styles = StyleSheet.create({
   fields: {alignItems: 'flex-start'},
-  field: {flexGrow: 1, flexBasis: 150},
+  field: {flexGrow: 1, flexShrink: 1},
 });

@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {useController} from 'react-hook-form';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {AppText} from '@components/AppText';
 import {CheckboxRow} from '@components/fields/CheckboxRow';
 import {FormTextField} from '@components/fields/FormTextField';
@@ -12,10 +12,11 @@ import {clinicalTerms} from '@locales/clinicalTerms';
 import {commonStrings} from '@locales/common';
 import {homeProgramStrings as strings} from '@locales/homeProgram';
 import {getGoalLabel, type Goal} from '@modules/goals';
-import {layoutStyles} from '@styles/layoutStyles';
 import {spacing} from '@styles/tokens';
 import {hasSwallowingGoal} from './createDetailsSchema';
 import type {HomeProgramForm} from './useHomeProgramForm';
+
+const MIN_COUNT_WIDTH = 110;
 
 interface HomeProgramFieldsProps {
   form: HomeProgramForm;
@@ -30,11 +31,12 @@ export function HomeProgramFields({
     control,
     name: 'goalIds',
   });
+  const {fontScale} = useWindowDimensions();
   const countProps = {
     control,
     keyboardType: 'number-pad',
     selectTextOnFocus: true,
-    style: layoutStyles.fill,
+    style: {flexGrow: 1, flexShrink: 1, flexBasis: MIN_COUNT_WIDTH * fontScale},
   } as const;
   return (
     <>
@@ -64,7 +66,7 @@ export function HomeProgramFields({
         )}
       </Panel>
       <Panel title={strings.practice}>
-        <Row gap="md" style={styles.counts}>
+        <Row gap="md" isWrapping style={styles.counts}>
           <FormTextField
             {...countProps}
             name="timesPerWeek"

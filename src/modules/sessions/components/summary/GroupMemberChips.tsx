@@ -3,7 +3,7 @@ import {Chip} from '@components/fields/Chip';
 import {ChipRow} from '@components/fields/ChipRow';
 import {useAppSelector} from '@hooks/useStore';
 import {sessionStrings} from '@locales/sessions';
-import {formatClientName, selectClientsById} from '@modules/clients';
+import {formatNameInGroup, selectClientsById} from '@modules/clients';
 import type {SessionRecord} from '../../types';
 
 interface GroupMemberChipsProps {
@@ -19,28 +19,23 @@ export function GroupMemberChips({
   onSelect,
 }: GroupMemberChipsProps): ReactNode {
   const clientsById = useAppSelector(selectClientsById);
-  const clients = records.map(
-    ({session}) => clientsById[session.clientId ?? ''],
+  const members = records.flatMap(
+    ({session}) => clientsById[session.clientId ?? ''] ?? [],
   );
 
-  function getMemberName(index: number): string {
-    const client = clients[index];
-    if (!client) {
-      return sessionStrings.unassigned;
-    }
-    return clients.some(
-      other => other !== client && other?.firstName === client.firstName,
-    )
-      ? formatClientName(client)
-      : client.firstName;
+  function getMemberName(clientId: string | null): string {
+    const client = clientsById[clientId ?? ''];
+    return client
+      ? formatNameInGroup(client, members)
+      : sessionStrings.unassigned;
   }
 
   return (
     <ChipRow role="radiogroup" aria-label={sessionStrings.summary.members}>
-      {records.map(({session}, index) => (
+      {records.map(({session}) => (
         <Chip
           key={session.id}
-          label={getMemberName(index)}
+          label={getMemberName(session.clientId)}
           isSelected={session.id === selectedSessionId}
           onPress={() => onSelect(session.id)}
         />

@@ -10,6 +10,7 @@ import {
   formatTimeOfDay,
 } from '@helpers/dateFormats';
 import {joinDetails} from '@helpers/text';
+import {useIsNarrow} from '@hooks/useIsNarrow';
 import {useToday} from '@hooks/useToday';
 import {clinicalTerms} from '@locales/clinicalTerms';
 import {commonStrings} from '@locales/common';
@@ -30,6 +31,7 @@ export function SessionIdentityPanel({
   hasUnsavedNote,
 }: SessionIdentityPanelProps): ReactNode {
   const client = useClient(session.clientId);
+  const isNarrow = useIsNarrow();
   const dateText = formatShortDate(session.date, useToday());
   const details = isAttended(session)
     ? [
@@ -40,7 +42,7 @@ export function SessionIdentityPanel({
   return (
     <Panel>
       <Row gap="lg">
-        <ClientAvatar client={client} size={72} />
+        {!isNarrow && <ClientAvatar client={client} size={72} />}
         <View style={styles.text}>
           <AppText role="heading" variant="title">
             {client ? formatClientName(client) : strings.unassigned}

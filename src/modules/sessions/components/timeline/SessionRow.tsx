@@ -79,14 +79,16 @@ export function SessionRow({
             style={[styles.label, {flexBasis: MIN_LABEL_WIDTH * fontScale}]}>
             {target.label}
           </AppText>
-          {target.cueLevel && (
-            <AppText variant="caption" color="onSurfaceVariant">
-              {strings.shortCueLevels[target.cueLevel]}
+          <Row>
+            {target.cueLevel && (
+              <AppText variant="caption" color="onSurfaceVariant">
+                {strings.shortCueLevels[target.cueLevel]}
+              </AppText>
+            )}
+            <AppText variant="label" isTabular style={styles.accuracy}>
+              {formatAccuracy(target)}
             </AppText>
-          )}
-          <AppText variant="label" isTabular style={styles.accuracy}>
-            {formatAccuracy(target)}
-          </AppText>
+          </Row>
         </Row>
       ))}
       {hiddenTargetCount > 0 && (
