@@ -44,10 +44,12 @@ export async function renderApp(setup: TestSetup = {}) {
 
 /** Kills the app, lets `downtimeMs` pass and launches it again. */
 export async function relaunchApp(device: TestDevice, downtimeMs = 0) {
+  // clearAllTimers also rewinds the fake clock.
+  const launchTime = Date.now() + downtimeMs;
   screen.unmount();
   jest.clearAllTimers();
   appStateListeners.clear();
-  jest.setSystemTime(Date.now() + downtimeMs);
+  jest.setSystemTime(launchTime);
   await launchApp(device);
 }
 
