@@ -25,6 +25,7 @@ const LARGE_RING = {
   digits: 'clock',
   longDigits: 'clockSmall',
   finished: 'largeTitle',
+  caption: 'bodySmall',
   maxCaptionScale: 1.25,
 } as const;
 const SMALL_RING = {
@@ -33,6 +34,7 @@ const SMALL_RING = {
   digits: 'clockSmall',
   longDigits: 'figure',
   finished: 'title',
+  caption: 'caption',
   maxCaptionScale: 1,
 } as const;
 
@@ -43,7 +45,7 @@ export function CountdownPanel(): ReactNode {
   const ring = useIsShortWindow() ? SMALL_RING : LARGE_RING;
   const digitsVariant = totalMs >= HOUR_MS ? ring.longDigits : ring.digits;
   const captionProps = {
-    variant: 'bodySmall',
+    variant: ring.caption,
     color: 'onSurfaceVariant',
     maxFontSizeMultiplier: ring.maxCaptionScale,
   } as const;
