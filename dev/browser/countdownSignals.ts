@@ -36,6 +36,7 @@ export function createBrowserNotifications(
       }
       document.body.dataset.notificationAt = String(fireAt);
     },
+    isPending: async () => 'notificationAt' in document.body.dataset,
     async cancel() {
       delete document.body.dataset.notificationAt;
     },

@@ -120,6 +120,8 @@ export interface Notifications {
   requestPermission(): Promise<NotificationAccess>;
   /** Replaces the scheduled notification. */
   schedule(notification: CountdownNotification): Promise<void>;
+  /** True from `schedule` until the notification is presented or `cancel` is called. */
+  isPending(): Promise<boolean>;
   /** Removes the scheduled and the displayed notification. */
   cancel(): Promise<void>;
   /** Also reports the press that launched the app. */

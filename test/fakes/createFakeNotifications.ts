@@ -43,6 +43,7 @@ export function createFakeNotifications(conditions: Conditions) {
       }
       notifications.scheduled = notification;
     },
+    isPending: async (): Promise<boolean> => notifications.scheduled !== null,
     async cancel() {
       notifications.scheduled = null;
     },

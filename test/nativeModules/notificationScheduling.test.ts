@@ -166,3 +166,33 @@ describe('on Android', () => {
     expect(listTriggers()).toEqual([]);
   });
 });
+
+describe('isPending on Android', () => {
+  async function scheduleAndPassEndTime() {
+    const adapter = loadNotifications('android');
+    await adapter.notifications.schedule(countdown);
+    await adapter.setAppState('background');
+    await jest.advanceTimersByTimeAsync(70_000);
+    return adapter;
+  }
+
+  it('is true after a return that cancelled a late trigger, until cancel', async () => {
+    const {notifications, setAppState} = await scheduleAndPassEndTime();
+
+    await setAppState('active');
+    expect(await notifications.isPending()).toBe(true);
+
+    await notifications.cancel();
+    expect(await notifications.isPending()).toBe(false);
+  });
+
+  it('is false after the trigger has fired', async () => {
+    const {notifications, setAppState, fireTriggers} =
+      await scheduleAndPassEndTime();
+
+    fireTriggers();
+    await setAppState('active');
+
+    expect(await notifications.isPending()).toBe(false);
+  });
+});

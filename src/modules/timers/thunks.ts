@@ -7,7 +7,7 @@ import {
   type CountdownTransition,
 } from './helpers/countdown';
 import {MINUTE_MS} from './helpers/duration';
-import {canDeliverNotification} from './helpers/notification';
+import {wasNotificationPresented} from './helpers/notification';
 import {checkpointStopwatch} from './helpers/stopwatch';
 import {storedTimers} from './repository';
 import {
@@ -60,21 +60,20 @@ function signalExpiry(isSoundAllowed: boolean): AppThunk {
  * Finishes a countdown that has reached zero, and signals it. `wasInBackground`
  * means that the notification may have signalled it already.
  */
-export function finishDueCountdown({
-  wasInBackground = false,
-} = {}): AppThunk<void> {
-  return (dispatch, getState) => {
+export function finishDueCountdown({wasInBackground = false} = {}): AppThunk {
+  return async (dispatch, getState, {services: {notifications}}) => {
     const now = Date.now();
     const timers = selectTimers(getState());
     const countdown = expireCountdown(timers.countdown, now);
     if (countdown === timers.countdown) {
       return;
     }
+    // Queried before the state changes, because that cancels the notification.
+    const presentationQuery = wasInBackground
+      ? wasNotificationPresented(notifications, timers.notificationProblem)
+      : null;
     dispatch(updateTimers({countdown}));
-    if (
-      !wasInBackground ||
-      !canDeliverNotification(timers.notificationProblem)
-    ) {
+    if (presentationQuery === null || !(await presentationQuery)) {
       const delayMs = now - (getEndTime(countdown) ?? now);
       dispatch(signalExpiry(timers.hasSound && delayMs <= MAX_SOUND_DELAY_MS));
     }

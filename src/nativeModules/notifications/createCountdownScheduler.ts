@@ -10,11 +10,20 @@ const FOREGROUND_CANCEL_LEAD_MS = 1500;
 
 export function createCountdownScheduler(): Pick<
   Notifications,
-  'schedule' | 'cancel'
+  'schedule' | 'isPending' | 'cancel'
 > {
   const enqueueTask = createTaskQueue();
   let scheduledNotification: CountdownNotification | null = null;
   let timeoutId: ReturnType<typeof setTimeout> | undefined;
+  /** The trigger was cancelled in the foreground before it had fired. */
+  let isTriggerSuppressed = false;
+
+  async function isPending(): Promise<boolean> {
+    return (
+      isTriggerSuppressed ||
+      (await notifee.getTriggerNotificationIds()).includes(NOTIFICATION_ID)
+    );
+  }
 
   async function updateTrigger(): Promise<void> {
     clearTimeout(timeoutId);
@@ -26,11 +35,13 @@ export function createCountdownScheduler(): Pick<
       const delayMs =
         notification.fireAt - FOREGROUND_CANCEL_LEAD_MS - Date.now();
       if (delayMs <= 0) {
+        isTriggerSuppressed = await isPending();
         await notifee.cancelTriggerNotification(NOTIFICATION_ID);
         return;
       }
       timeoutId = setTimeout(() => enqueueTask(updateTrigger), delayMs);
     }
+    isTriggerSuppressed = false;
     await createCountdownTrigger(notification);
   }
 
@@ -51,10 +62,12 @@ export function createCountdownScheduler(): Pick<
         return updateTrigger();
       });
     },
+    isPending: () => enqueueTask(isPending),
     cancel: () =>
       enqueueTask(() => {
         clearTimeout(timeoutId);
         scheduledNotification = null;
+        isTriggerSuppressed = false;
         return notifee.cancelNotification(NOTIFICATION_ID);
       }),
   };

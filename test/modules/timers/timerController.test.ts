@@ -97,6 +97,34 @@ describe('expiry', () => {
     expect(services.alarm.playSound).not.toHaveBeenCalled();
   });
 
+  it('is signalled on a return before the inexact alarm has fired', async () => {
+    const {device, services} = await startWithoutScreens(
+      MINUTE_MS,
+      'exactAlarmsDenied',
+    );
+
+    await setAppState('background');
+    jest.setSystemTime(NOW + MINUTE_MS + 5000);
+    await setAppState('active');
+    await advanceTime();
+
+    expect(countAlerts(device)).toBe(1);
+    expect(services.alarm.playSound).toHaveBeenCalledTimes(1);
+    expect(services.notifications.scheduled).toBeNull();
+  });
+
+  it('is not signalled again after the inexact alarm has fired', async () => {
+    const {device, services} = await startWithoutScreens(
+      MINUTE_MS,
+      'exactAlarmsDenied',
+    );
+
+    await spendTimeInBackground(device, 2 * MINUTE_MS);
+
+    expect(services.notifications.deliveredCount).toBe(1);
+    expect(countAlerts(device)).toBe(1);
+  });
+
   it('is not lost to a pause between zero and the expiry timeout', async () => {
     const {device, store} = await startWithoutScreens();
     jest.setSystemTime(NOW + MINUTE_MS);

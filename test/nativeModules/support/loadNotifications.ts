@@ -36,6 +36,7 @@ export function loadNotifications(platform: 'android' | 'ios') {
     ) {
       triggers.set(notification.id, {notification, trigger});
     },
+    getTriggerNotificationIds: async () => [...triggers.keys()],
     cancelNotification: async (id: string) => triggers.delete(id),
     cancelAllNotificationsWithIds: async (ids: string[]) =>
       ids.forEach(id => triggers.delete(id)),
@@ -49,6 +50,7 @@ export function loadNotifications(platform: 'android' | 'ios') {
     native,
     settings,
     listTriggers: () => [...triggers.values()],
+    fireTriggers: () => triggers.clear(),
     emitForegroundEvent: (type: number) =>
       DeviceEventEmitter.emit('app.notifee.notification-event', {type}),
     emitAndroidBackgroundEvent(type: number) {

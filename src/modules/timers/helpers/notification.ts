@@ -1,4 +1,4 @@
-import type {NotificationAccess} from '@services/types';
+import type {NotificationAccess, Notifications} from '@services/types';
 import type {Countdown, NotificationProblem} from '../types';
 import {getEndTime} from './countdown';
 
@@ -17,7 +17,15 @@ export function getNotificationProblem({
   return isExactAlarmAllowed ? null : 'exactAlarmDenied';
 }
 
-/** An inexact alarm counts as deliverable, since it is only late. */
-export function canDeliverNotification(problem: NotificationProblem): boolean {
-  return problem === null || problem === 'exactAlarmDenied';
+/**
+ * Call only after the end time, when an inexact alarm can still be pending.
+ * Resolves with false if the query fails, since a second alert is safer than none.
+ */
+export async function wasNotificationPresented(
+  notifications: Notifications,
+  problem: NotificationProblem,
+): Promise<boolean> {
+  return problem === 'exactAlarmDenied'
+    ? !(await notifications.isPending().catch(() => true))
+    : problem === null;
 }
