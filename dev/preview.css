@@ -75,3 +75,8 @@ textarea {
   display: flex !important;
   visibility: hidden;
 }
+
+[data-scaled] {
+  font-size: var(--font-size) !important;
+  line-height: var(--line-height) !important;
+}

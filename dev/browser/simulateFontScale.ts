@@ -30,28 +30,33 @@ function getMaxFontScale(element: HTMLElement): number {
 /** Scales text as the phone's font-size setting does. */
 export function simulateFontScale(root: HTMLElement, fontScale: number): void {
   Dimensions.get('window').fontScale = fontScale;
-  const scaledElements = new WeakSet<HTMLElement>();
 
   new MutationObserver(() => {
-    const sizes = [
+    const elements = [
       ...root.querySelectorAll<HTMLElement>('[dir="auto"], [dir="auto"] span'),
-    ]
-      .filter(element => !scaledElements.has(element))
-      .map(element => {
-        const {fontSize, lineHeight} = getComputedStyle(element);
-        return {
-          element,
-          fontSize: parseFloat(fontSize),
-          lineHeight: parseFloat(lineHeight),
-        };
-      });
+    ];
+    // With every scale removed, each element computes to the size that the app gave it.
+    elements.forEach(element => element.removeAttribute('data-scaled'));
+    const sizes = elements.map(element => {
+      const {fontSize, lineHeight} = getComputedStyle(element);
+      return {
+        element,
+        fontSize: parseFloat(fontSize),
+        lineHeight: parseFloat(lineHeight),
+      };
+    });
     for (const {element, fontSize, lineHeight} of sizes) {
       const scale = Math.min(fontScale, getMaxFontScale(element));
-      scaledElements.add(element);
-      element.style.fontSize = `${fontSize * scale}px`;
-      element.style.lineHeight = Number.isNaN(lineHeight)
-        ? ''
-        : `${lineHeight * scale}px`;
+      element.style.setProperty('--font-size', `${fontSize * scale}px`);
+      element.style.setProperty(
+        '--line-height',
+        Number.isNaN(lineHeight) ? 'normal' : `${lineHeight * scale}px`,
+      );
+      element.setAttribute('data-scaled', '');
     }
-  }).observe(root, {childList: true, subtree: true});
+  }).observe(root, {
+    childList: true,
+    subtree: true,
+    attributeFilter: ['class'],
+  });
 }

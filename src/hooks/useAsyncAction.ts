@@ -1,11 +1,10 @@
-import {useCallback, useLayoutEffect, useRef, useState} from 'react';
+import {useCallback, useLayoutEffect, useRef} from 'react';
 import {useFeedback} from '@components/feedback/FeedbackContext';
 import {commonStrings} from '@locales/common';
 
 export interface AsyncAction<Arguments extends unknown[]> {
   /** Keeps its identity across renders. */
   run(...actionArguments: Arguments): Promise<void>;
-  isPending: boolean;
 }
 
 /** Ignores calls while `action` is pending, and reports a rejection to the user. */
@@ -18,7 +17,6 @@ export function useAsyncAction<Arguments extends unknown[]>(
   const latestAction = useRef(action);
   // State would not yet have changed for a second tap within the same frame.
   const isRunning = useRef(false);
-  const [isPending, setIsPending] = useState(false);
 
   useLayoutEffect(() => {
     latestAction.current = action;
@@ -30,7 +28,6 @@ export function useAsyncAction<Arguments extends unknown[]>(
         return;
       }
       isRunning.current = true;
-      setIsPending(true);
       if (hasFailed.current) {
         hasFailed.current = false;
         hideSnackbar();
@@ -42,11 +39,10 @@ export function useAsyncAction<Arguments extends unknown[]>(
         showSnackbar({message: failureMessage, isError: true});
       } finally {
         isRunning.current = false;
-        setIsPending(false);
       }
     },
     [failureMessage, hideSnackbar, showSnackbar],
   );
 
-  return {run, isPending};
+  return {run};
 }

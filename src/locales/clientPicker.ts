@@ -4,7 +4,9 @@ export const clientPickerStrings = {
   search: 'Search name or diagnosis',
   discharged: 'Discharged',
   noClientsTitle: 'No clients to choose',
-  noClientsMessage: 'Add a client on the Caseload tab first.',
+  noClientsMessage:
+    'Add one now, then come back. What you entered here is kept.',
+  addClient: 'Add client',
   noMatchesTitle: 'No matches',
   noMatchesMessage: 'Check the spelling, or try part of the name.',
   limitReached: (maxCount: number): string =>

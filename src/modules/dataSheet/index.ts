@@ -3,6 +3,7 @@ export {AddButton} from './components/AddButton';
 export {NotesButton} from './components/NotesButton';
 export {SaveFailureBanner} from './components/SaveFailureBanner';
 export {SheetBody} from './components/SheetBody';
+export {formatSheetStart} from './helpers/formatSheetStart';
 export {useSheetClosing} from './hooks/useSheetClosing';
 export {useStartSession} from './hooks/useStartSession';
 export {
@@ -16,5 +17,4 @@ export {dataSheetSlice} from './slice';
 export * from './thunks/members';
 export * from './thunks/persistence';
 export * from './thunks/tallies';
-export {addTarget, removeTarget} from './thunks/targets';
 export type {StartRequest} from './types';

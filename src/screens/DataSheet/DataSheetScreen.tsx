@@ -3,14 +3,15 @@ import {useState, type ReactNode} from 'react';
 import {ActionSheet} from '@components/overlays/ActionSheet';
 import {HeaderAccessoryContext} from '@components/screen/HeaderAccessoryContext';
 import {Screen} from '@components/screen/Screen';
-import {formatShortDate, formatTimeOfDay} from '@helpers/dateFormats';
 import {joinDetails} from '@helpers/text';
 import {useAsyncAction} from '@hooks/useAsyncAction';
 import {useScreenAwake} from '@hooks/useScreenAwake';
 import {useAppDispatch, useAppSelector} from '@hooks/useStore';
+import {useToday} from '@hooks/useToday';
 import {commonStrings} from '@locales/common';
 import {dataSheetStrings as strings} from '@locales/dataSheet';
 import {
+  formatSheetStart,
   openSheet,
   selectHasSaveFailed,
   selectOpenSheet,
@@ -35,6 +36,7 @@ export function DataSheetScreen({
   route,
 }: StackScreenProps<'DataSheet'>): ReactNode {
   const dispatch = useAppDispatch();
+  const today = useToday();
   const sheet = useAppSelector(selectOpenSheet);
   const title = useAppSelector(selectSheetTitle);
   const hasSaveFailed = useAppSelector(selectHasSaveFailed);
@@ -74,7 +76,7 @@ export function DataSheetScreen({
     );
   }
 
-  const {stopwatch, startedAt, plannedMinutes} = sheet;
+  const {stopwatch, plannedMinutes} = sheet;
   const togglePause = (): void => {
     dispatch(setSheetStopwatch(toggleStopwatch(stopwatch, Date.now())));
   };
@@ -84,7 +86,7 @@ export function DataSheetScreen({
       <Screen
         title={title}
         subtitle={joinDetails([
-          `${formatShortDate(startedAt, Date.now())}, ${formatTimeOfDay(startedAt)}`,
+          formatSheetStart(sheet, today),
           hasSaveFailed ? strings.notSaved : commonStrings.saved,
         ])}
         backIcon="chevron-down"

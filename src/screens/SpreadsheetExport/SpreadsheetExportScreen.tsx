@@ -6,7 +6,7 @@ import {Button} from '@components/Button';
 import {useSnackbar} from '@components/feedback/FeedbackContext';
 import {Screen} from '@components/screen/Screen';
 import {formatTypedDate} from '@helpers/calendarDate';
-import {useAsyncAction} from '@hooks/useAsyncAction';
+import {useTrackedAction} from '@hooks/useTrackedAction';
 import {useAppDispatch} from '@hooks/useStore';
 import {useToday} from '@hooks/useToday';
 import {exportStrings as strings} from '@locales/spreadsheets';
@@ -36,7 +36,7 @@ export function SpreadsheetExportScreen({
       endDate: formatTypedDate(today),
     },
   });
-  const shareAction = useAsyncAction(
+  const shareAction = useTrackedAction(
     handleSubmit(async values => {
       const request = toExportRequest(values, Date.now());
       if (!(await dispatch(shareExport(request)))) {

@@ -8,7 +8,7 @@ import {IconButton} from '@components/IconButton';
 import {Screen} from '@components/screen/Screen';
 import {EmptyState} from '@components/states/EmptyState';
 import {sumBy} from '@helpers/collections';
-import {useAsyncAction} from '@hooks/useAsyncAction';
+import {useTrackedAction} from '@hooks/useTrackedAction';
 import {useAppDispatch} from '@hooks/useStore';
 import {importStrings as strings} from '@locales/spreadsheets';
 import {
@@ -52,7 +52,7 @@ export function PreviewStep({
   const hasNames = hasNameColumn(reading.layout.fields);
   const [firstUnresolvedGoal] = unresolvedGoals;
 
-  const importAction = useAsyncAction(async () => {
+  const importAction = useTrackedAction(async () => {
     if (firstUnresolvedGoal) {
       setEditedGoal(firstUnresolvedGoal);
       return;

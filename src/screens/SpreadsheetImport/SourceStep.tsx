@@ -10,6 +10,7 @@ import {Screen} from '@components/screen/Screen';
 import {EmptyState} from '@components/states/EmptyState';
 import {useAsyncAction} from '@hooks/useAsyncAction';
 import {useAppDispatch} from '@hooks/useStore';
+import {useTrackedAction} from '@hooks/useTrackedAction';
 import {importStrings as strings} from '@locales/spreadsheets';
 import {
   PasteSheet,
@@ -28,7 +29,7 @@ export function SourceStep({pasteForm, onRead}: SourceStepProps): ReactNode {
   const [refusal, setRefusal] = useState<{title: string; message: string}>();
   const [isPasting, setIsPasting] = useState(false);
 
-  const pickAction = useAsyncAction(async () => {
+  const pickAction = useTrackedAction(async () => {
     const picked = await dispatch(pickSpreadsheet());
     if (picked === null) {
       return;

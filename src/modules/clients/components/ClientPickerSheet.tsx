@@ -22,6 +22,7 @@ export function ClientPickerSheet({
   return (
     <BottomSheet title={title} isFixed onDismiss={onDismiss}>
       <ClientSearchList
+        onDismiss={onDismiss}
         excludedClientIds={excludedClientIds}
         renderRow={(client, rowProps) => (
           <ListRow

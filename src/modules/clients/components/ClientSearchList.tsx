@@ -1,5 +1,7 @@
+import {useNavigation} from '@react-navigation/native';
 import {FlashList} from '@shopify/flash-list';
 import {useMemo, useState, type ReactElement, type ReactNode} from 'react';
+import {Button} from '@components/Button';
 import {SearchField} from '@components/fields/SearchField';
 import {Separator} from '@components/Separator';
 import {EmptyState} from '@components/states/EmptyState';
@@ -18,6 +20,8 @@ import {ClientAvatar} from './ClientAvatar';
 interface ClientSearchListProps {
   excludedClientIds?: string[];
   pinnedClientIds?: string[];
+  /** Closes the sheet that holds the list. */
+  onDismiss: () => void;
   renderRow: (
     client: Client,
     rowProps: Pick<
@@ -32,7 +36,9 @@ export function ClientSearchList({
   excludedClientIds,
   pinnedClientIds,
   renderRow,
+  onDismiss,
 }: ClientSearchListProps): ReactNode {
+  const navigation = useNavigation();
   const allClients = useAppSelector(selectClients);
   const today = useToday();
   const [query, setQuery] = useState('');
@@ -63,8 +69,19 @@ export function ClientSearchList({
             title={query ? strings.noMatchesTitle : strings.noClientsTitle}
             message={
               query ? strings.noMatchesMessage : strings.noClientsMessage
-            }
-          />
+            }>
+            {!query && (
+              <Button
+                label={strings.addClient}
+                icon="plus"
+                variant="tonal"
+                onPress={() => {
+                  onDismiss();
+                  navigation.navigate('ClientEdit');
+                }}
+              />
+            )}
+          </EmptyState>
         }
         renderItem={({item: client}) =>
           renderRow(client, {

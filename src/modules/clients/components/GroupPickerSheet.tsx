@@ -46,6 +46,7 @@ export function GroupPickerSheet({
         />
       }>
       <ClientSearchList
+        onDismiss={onDismiss}
         pinnedClientIds={initialClientIds}
         renderRow={({id}, rowProps) => (
           <CheckboxRow

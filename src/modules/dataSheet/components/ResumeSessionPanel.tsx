@@ -1,20 +1,22 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
 import {Button} from '@components/Button';
 import {IconTile} from '@components/IconTile';
 import {ListRow} from '@components/ListRow';
 import {Panel} from '@components/Panel';
-import {formatTimeOfDay} from '@helpers/dateFormats';
 import {joinDetails} from '@helpers/text';
 import {useAppSelector} from '@hooks/useStore';
+import {useToday} from '@hooks/useToday';
 import {dataSheetStrings as strings} from '@locales/dataSheet';
 import {spacing} from '@styles/tokens';
-import {StyleSheet} from 'react-native';
+import {formatSheetStart} from '../helpers/formatSheetStart';
 import {selectOpenSheet, selectSheetTitle} from '../selectors';
 
 /** Renders nothing unless a sheet is open. */
 export function ResumeSessionPanel(): ReactNode {
   const navigation = useNavigation();
+  const today = useToday();
   const sheet = useAppSelector(selectOpenSheet);
   const title = useAppSelector(selectSheetTitle);
   if (sheet === null) {
@@ -26,7 +28,7 @@ export function ResumeSessionPanel(): ReactNode {
         title={title}
         subtitle={joinDetails([
           sheet.stopwatch.isRunning ? strings.inProgress : strings.paused,
-          formatTimeOfDay(sheet.startedAt),
+          formatSheetStart(sheet, today),
         ])}
         leading={<IconTile icon="clipboard-text-clock-outline" />}
       />

@@ -6,7 +6,7 @@ import {AppText} from '@components/AppText';
 import {Button} from '@components/Button';
 import {FormTextField} from '@components/fields/FormTextField';
 import {BottomSheet} from '@components/overlays/BottomSheet';
-import {useAsyncAction} from '@hooks/useAsyncAction';
+import {useTrackedAction} from '@hooks/useTrackedAction';
 import {settingsStrings} from '@locales/settings';
 
 interface TypedConfirmationSheetProps {
@@ -41,7 +41,7 @@ export function TypedConfirmationSheet({
     resolver: zodResolver(confirmationSchema),
     defaultValues: {word: ''},
   });
-  const confirmAction = useAsyncAction(onConfirm, failureMessage);
+  const confirmAction = useTrackedAction(onConfirm, failureMessage);
   return (
     <BottomSheet
       title={title}
