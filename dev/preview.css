@@ -73,7 +73,8 @@ textarea {
 /* A covered stack screen keeps its layout on a phone. Without it, a virtualised list there measures its rows as 0 high and mounts them all. */
 [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
-  visibility: hidden;
+  content-visibility: hidden;
+  pointer-events: none;
 }
 
 [data-scaled] {

@@ -11,12 +11,15 @@ import {SearchResults} from './SearchResults';
 /** The search field, above the categories or the results. */
 export function LibraryBrowser(): ReactNode {
   const scrollViewRef = useRef<ScrollView>(null);
+  const isScrolled = useRef(false);
   const [query, setQuery] = useState('');
   const searchTopics = useTopicSearch();
 
   function changeQuery(text: string): void {
     setQuery(text);
-    scrollViewRef.current?.scrollTo({y: 0, animated: false});
+    if (isScrolled.current) {
+      scrollViewRef.current?.scrollTo({y: 0, animated: false});
+    }
   }
 
   function renderContent(): ReactNode {
@@ -39,6 +42,10 @@ export function LibraryBrowser(): ReactNode {
       />
       <ScrollView
         ref={scrollViewRef}
+        onScroll={event => {
+          isScrolled.current = event.nativeEvent.contentOffset.y > 0;
+        }}
+        scrollEventThrottle={16}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}>
         {renderContent()}
