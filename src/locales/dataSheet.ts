@@ -1,3 +1,4 @@
+import type {ConfirmationRequest} from '@components/feedback/FeedbackContext';
 import {formatCount, formatInteger} from './plural';
 
 export const dataSheetStrings = {
@@ -60,7 +61,10 @@ export const dataSheetStrings = {
   invalidCount: (maxCount: number): string =>
     `Enter a whole number from 0 to ${formatInteger(maxCount)}.`,
   removeTarget: 'Remove target',
-  removeTargetPrompt: (label: string, trialCount: number) => ({
+  removeTargetPrompt: (
+    label: string,
+    trialCount: number,
+  ): ConfirmationRequest => ({
     title: 'Remove this target?',
     message: `“${label}” and its ${formatCount(trialCount, 'trial')} will be removed from this session.`,
     confirmLabel: 'Remove',
@@ -76,7 +80,7 @@ export const dataSheetStrings = {
   markAbsent: 'Mark absent',
   markAbsentHint: 'Logs a missed session',
   removeMember: 'Remove from group',
-  removeMemberPrompt: (firstName: string) => ({
+  removeMemberPrompt: (firstName: string): ConfirmationRequest => ({
     title: `Take ${firstName} off this sheet?`,
     message: `${firstName}’s tallies and note from this session will be deleted. The others keep theirs.`,
     confirmLabel: 'Remove',
@@ -89,13 +93,13 @@ export const dataSheetStrings = {
   sheetMenu: 'Session options',
   correctTime: 'Correct the time',
   discard: 'Discard session',
-  discardPrompt: (trialCount: number) => ({
+  discardPrompt: (trialCount: number): ConfirmationRequest => ({
     title: 'Discard this session?',
     message: `Its ${formatCount(trialCount, 'trial')}, notes and time will be deleted. This can’t be undone.`,
     confirmLabel: 'Discard',
     cancelLabel: 'Keep it',
   }),
-  longSessionPrompt: (elapsed: string) => ({
+  longSessionPrompt: (elapsed: string): ConfirmationRequest => ({
     title: 'Longer than three hours',
     message: `The timer shows ${elapsed}. If it was left running, correct the time first.`,
     confirmLabel: 'Save with this time',
