@@ -89,12 +89,13 @@ test('a blank sheet waits on Home until it is assigned', async ({page}) => {
   await openTab(page, 'Tools');
   await pressButton(page, /^Data sheet/);
   await tallyResponses(page, 'Target 1', '++-');
+  await page.clock.fastForward('10:00');
   await pressButton(page, 'Finish');
   await pressButton(page, 'Back');
   await openTab(page, 'Home');
   await expect(getVisibleText(page, 'Waiting for a client')).toBeVisible();
 
-  await pressButton(page, /Under 1 min/);
+  await pressButton(page, /^Jan 11.* 1[01] min/);
   await pressButton(page, 'Assign');
   await pressButton(page, 'Amara Okafor');
   await pressButton(page, 'Assign to Amara');
