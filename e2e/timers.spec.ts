@@ -64,8 +64,8 @@ test('a DDK result is saved to a client', async ({page}) => {
   await openApp(page);
   await openTab(page, 'Tools');
   await pressButton(page, 'DDK Calculator');
-  await getField(page, 'Syllables').pressSequentially('30');
-  await getField(page, 'Seconds').pressSequentially('5');
+  await getField(page, 'Syllables').fill('30');
+  await getField(page, 'Seconds').fill('5');
   await expect(getVisibleText(page, '6.0 syll/s')).toBeVisible();
 
   await pressButton(page, 'Save');
